@@ -93,7 +93,7 @@ const spring: Palette = {
 };
 
 const autumn: Palette = {
-  sky: '#F4E5C2',
+  sky: '#E3DDB4',
   sun: '#D9693F',
   cloud: '#FDF6E4',
   farHill: '#E2BF7E',

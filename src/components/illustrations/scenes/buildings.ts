@@ -25,7 +25,7 @@ export function drawLandmarkScene(palette: Palette): Layer[] {
     fillPath(palette.nearHill, 'M-400 226Q-250 200-100 230T400 216V300H-400z'),
     fillBelow(palette.ground, 250),
     // A glass hall full of shelves under a roof shaped like an open book.
-    fillPath(PIGMENTS.lamplight, 'M-112 124Q-60 112-20 140Q40 84 116 88L104 244H-104z'),
+    fillPath(PIGMENTS.lamplight, 'M-112 116Q-60 102-20 138Q40 76 116 80L104 244H-104z'),
     ...fillShelves([
       { x: 22, baseY: 140, width: 84, height: 22 },
       { x: -102, baseY: 174, width: 206, height: 24 },
@@ -34,21 +34,21 @@ export function drawLandmarkScene(palette: Palette): Layer[] {
       { x: 4, baseY: 242, width: 96, height: 24 },
     ]),
     strokePath(
-      PIGMENTS.paper,
-      4,
-      'M-112 124L-104 244M116 88L104 244M-20 140v68M-64 124V244M24 112V244M66 96V244M-20 142H111M-108 176H109M-106 210H106',
+      PIGMENTS.wood,
+      3.5,
+      'M-112 118L-104 244M116 82L104 244M-20 140v68M-64 118V244M24 106V244M66 88V244M-20 142H111M-108 176H109M-106 210H106',
     ),
     fillPath(
-      palette.accent,
+      palette.roof,
       'M-138 118Q-70 96-20 134Q46 68 142 76L140 86Q46 80-20 148Q-70 110-136 128z',
     ),
     fillPath(
-      PIGMENTS.paper,
+      palette.accent,
       'M-132 106Q-66 84-20 124Q40 56 134 62L138 77Q46 70-20 137Q-70 98-135 118z',
     ),
     fillPath(palette.roof, drawArch(-35, 216, 30, 28)),
     fillPath(PIGMENTS.stone, drawRect(-122, 244, 244, 9) + 'M-48 253H8L40 300H-80z'),
-    strokePath(PIGMENTS.paper, 2, 'M-48 253H8M-54 263H14M-62 275H22', 0.7),
+    strokePath(PIGMENTS.paper, 2, 'M-46 253H6M-53 263H13M-61 275H21', 0.7),
     fillPath(
       PIGMENTS.wood,
       [-152, 150, 196, -290, 310].map((x) => drawRect(x - 2, 226, 4, 30)).join(''),

@@ -114,10 +114,10 @@ export function drawLiteratureScene(palette: Palette): Layer[] {
         drawCircle(-52, 93, 5) +
         drawCircle(-68, 115, 5),
     ),
-    strokePath(PIGMENTS.woodLight, 7, drawCircle(-6, 132, 86) + 'M-340 150h160M190 130h150'),
+    strokePath(PIGMENTS.woodLight, 7, drawCircle(-6, 132, 86) + 'M-370 150h146M226 130h146'),
     ...fillShelves([
-      { x: -332, baseY: 146, width: 140, height: 50 },
-      { x: 200, baseY: 126, width: 130, height: 50 },
+      { x: -364, baseY: 146, width: 130, height: 50 },
+      { x: 234, baseY: 126, width: 130, height: 50 },
       { x: -148, baseY: 244, width: 48, height: 62 },
     ]),
     fillPath(PIGMENTS.woodLight, drawRect(-400, 244, 800, 56)),

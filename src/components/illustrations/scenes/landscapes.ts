@@ -103,7 +103,7 @@ export function drawSeasideScene(palette: Palette): Layer[] {
     ),
     fillPath(
       palette.deepWater,
-      `M-400 238${repeatShape(0, 0, 6, () => 'q30 20 60 0')}C0 268 80 250 130 274S220 290 240 300H-400z`,
+      `M-400 238${'q30 20 60 0'.repeat(6)}C0 268 80 250 130 274S220 290 240 300H-400z`,
     ),
     strokePath(
       PIGMENTS.paper,
