@@ -1,0 +1,35 @@
+"""The `chaekgil` command."""
+
+import json
+
+import typer
+
+from chaekgil.main import create_app
+from chaekgil.schema_management import create_database, migrate_database
+from chaekgil.settings import Settings
+
+app = typer.Typer(help="Chaekgil staff and operator commands.", no_args_is_help=True)
+
+database_app = typer.Typer(help="Manage the database at DATABASE_URL.", no_args_is_help=True)
+
+app.add_typer(database_app, name="database")
+
+
+@database_app.command("create")
+def run_create() -> None:
+    """Create the database if it does not exist."""
+    is_created = create_database(Settings().database_url)
+    typer.echo("Created the database." if is_created else "The database already exists.")
+
+
+@database_app.command("migrate")
+def run_migrate() -> None:
+    """Apply all pending migrations."""
+    migrate_database(Settings().database_url)
+    typer.echo("The database schema is up to date.")
+
+
+@app.command("openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI schema."""
+    typer.echo(json.dumps(create_app().openapi(), ensure_ascii=False, indent=2))

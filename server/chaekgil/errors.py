@@ -1,0 +1,93 @@
+"""Typed errors, their OpenAPI declarations and their exception handlers."""
+
+import logging
+from typing import Any, ClassVar
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc
+
+from chaekgil.schemas import Schema
+
+logger = logging.getLogger(__name__)
+
+MAX_REPORTED_VALIDATION_ERRORS = 5
+
+
+class CommandError(Exception):
+    """A failure that the CLI reports as a message and exit code 1, without a traceback."""
+
+
+class ErrorResponse(Schema):
+    code: str
+    detail: str
+
+
+class ApiError(Exception):
+    """An error response. A subclass sets its status, its code and its default detail."""
+
+    status_code: ClassVar[int]
+    code: ClassVar[str]
+    description: ClassVar[str]
+
+    def __init__(self, detail: str | None = None, headers: dict[str, str] | None = None) -> None:
+        self.detail = detail or self.description
+        self.headers = headers
+        super().__init__(self.detail)
+
+    def build_response(self) -> Response:
+        body = ErrorResponse(code=self.code, detail=self.detail)
+        return JSONResponse(body.model_dump(), self.status_code, self.headers)
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "notFound"
+    description = "The resource does not exist."
+
+
+class InvalidRequestError(ApiError):
+    status_code = 422
+    code = "invalidRequest"
+    description = "A parameter or the body is invalid."
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "databaseUnavailable"
+    description = "The database is unavailable."
+
+
+def declare_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
+    """Build the `responses` argument of a route that can raise error_types."""
+    responses: dict[int | str, dict[str, Any]] = {}
+    for status_code in sorted({error_type.status_code for error_type in error_types}):
+        description = " ".join(
+            f"`{error_type.code}`: {error_type.description}"
+            for error_type in error_types
+            if error_type.status_code == status_code
+        )
+        responses[status_code] = {"model": ErrorResponse, "description": description}
+    return responses
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        return error.build_response()
+
+    # FastAPI's default handler echoes the input, which fails to serialize for NaN.
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        detail = "; ".join(
+            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
+            for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
+        )
+        return InvalidRequestError(detail.encode(errors="replace").decode()).build_response()
+
+    @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(exc.TimeoutError)
+    async def handle_database_outage(request: Request, error: Exception) -> Response:
+        logger.error("Database unavailable: %s", getattr(error, "orig", error))
+        return DatabaseUnavailableError(headers={"Retry-After": "5"}).build_response()

@@ -1,0 +1,75 @@
+"""The application factory. Run it with `uvicorn --factory chaekgil.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.routing import APIRoute
+
+from chaekgil.catalog.router import router as catalog_router
+from chaekgil.database import create_database_engine, create_session_factory
+from chaekgil.errors import (
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    declare_errors,
+    register_error_handlers,
+)
+from chaekgil.jobs import Job, create_scheduler
+from chaekgil.rate_limit import RATE_LIMIT_CLEANUP_JOB
+from chaekgil.schemas import convert_to_camel_case
+from chaekgil.settings import Settings
+
+MAX_BODY_BYTES = 256 * 1024
+
+ROUTERS: list[APIRouter] = [
+    catalog_router,
+]
+
+JOBS: list[Job] = [
+    RATE_LIMIT_CLEANUP_JOB,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return convert_to_camel_case(route.name)
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(JOBS, session_factory)
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+        engine.dispose()
+
+    app = FastAPI(
+        title="Chaekgil API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses=declare_errors(InvalidRequestError, DatabaseUnavailableError),
+        # The interactive pages load scripts from third-party hosts.
+        docs=None,
+    )
+    app.state.settings = settings
+    app.state.session_factory = session_factory
+
+    register_error_handlers(app)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["GET", "POST"],
+            expose_headers=["ETag", "Retry-After"],
+        )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,35 @@
+"""Configuration from environment variables and an optional server/.env file."""
+
+from pathlib import Path
+from typing import Annotated
+
+from fastapi import Depends, Request
+from pydantic import Field, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+    )
+
+    database_url: str = "postgresql://localhost:5432/chaekgil"
+    cors_origins: Annotated[list[str], NoDecode] = Field(default_factory=list)
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_comma_separated(cls, value: object) -> object:
+        if isinstance(value, str):
+            return [item.strip() for item in value.split(",") if item.strip()]
+        return value
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
