@@ -195,7 +195,7 @@
   lat: 35.87246
   lng: 128.72493
   phone: 053-957-9766
-  website: http://www.donggu-lib.kr/
+  website: https://library.daegu.go.kr/donggu/index.do
   data4library_code: '127031'
   hours:
     mon: 09:00-13:00, 14:00-18:00

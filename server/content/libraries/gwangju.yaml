@@ -139,7 +139,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
-  amenities: [wheelchairAccess, accessibleRestroom, childrenRoom, studyRoom, exhibitionSpace]
+  amenities: [wheelchairAccess, accessibleRestroom, childrenRoom, studyRoom, exhibitionSpace, cafe]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/15/3367615_image2_1.jpg
   photo_credit: 한국관광공사

@@ -3,6 +3,7 @@
     ko: 국립경주박물관 신라천년서고
     en: Library of the Silla Millennium
     ja: 国立慶州博物館新羅千年書庫
+    zh: 国立庆州博物馆新罗千年书库
   summary:
     ko: 한옥을 본뜬 국립경주박물관의 옛 수장고에서 신라에 관한 책과 전시 도록을 읽는 서재입니다.
     en: Read about Silla and leaf through exhibition catalogs in Gyeongju National Museum's former storehouse, styled after a hanok.

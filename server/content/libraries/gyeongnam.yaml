@@ -35,7 +35,7 @@
     zh: 一层体验空间于17:30至18:00之间关闭。
   hours_source: nationalStandardData
   hours_source_date: 2026-07-01
-  amenities: [childrenRoom, nursingRoom, cafe, elevator, accessibleRestroom]
+  amenities: [childrenRoom, nursingRoom, cafe, elevator, accessibleRestroom, makerSpace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/19/4091019_image2_1.jpg
   photo_credit: 한국관광공사
