@@ -8,6 +8,10 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
 from chaekgil.catalog.router import router as catalog_router
+from chaekgil.courses.app_links import router as app_links_router
+from chaekgil.courses.page_router import router as course_page_router
+from chaekgil.courses.router import router as courses_router
+from chaekgil.courses.store import COURSE_CLEANUP_JOB
 from chaekgil.database import create_database_engine, create_session_factory
 from chaekgil.errors import (
     DatabaseUnavailableError,
@@ -17,6 +21,7 @@ from chaekgil.errors import (
 )
 from chaekgil.jobs import Job, create_scheduler
 from chaekgil.rate_limit import RATE_LIMIT_CLEANUP_JOB
+from chaekgil.routing.router import router as routing_router
 from chaekgil.schemas import convert_to_camel_case
 from chaekgil.settings import Settings
 
@@ -24,9 +29,14 @@ MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS: list[APIRouter] = [
     catalog_router,
+    routing_router,
+    courses_router,
+    course_page_router,
+    app_links_router,
 ]
 
 JOBS: list[Job] = [
+    COURSE_CLEANUP_JOB,
     RATE_LIMIT_CLEANUP_JOB,
 ]
 

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated
 
 from fastapi import Depends, Request
-from pydantic import Field, field_validator
+from pydantic import Field, HttpUrl, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -19,7 +19,16 @@ class Settings(BaseSettings):
     database_url: str = "postgresql://localhost:5432/chaekgil"
     cors_origins: Annotated[list[str], NoDecode] = Field(default_factory=list)
 
-    @field_validator("cors_origins", mode="before")
+    valhalla_url: HttpUrl | None = None
+    public_base_url: HttpUrl | None = None
+    apple_team_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]{10}$")
+    android_certificate_fingerprints: Annotated[
+        list[Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]], NoDecode
+    ] = Field(default_factory=list)
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+
+    @field_validator("cors_origins", "android_certificate_fingerprints", mode="before")
     @classmethod
     def split_comma_separated(cls, value: object) -> object:
         if isinstance(value, str):

@@ -1,0 +1,17 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from chaekgil.database import Base
+
+
+class SharedCourseRow(Base):
+    """An immutable copy of a course. Nothing in it identifies the sender."""
+
+    __tablename__ = "shared_courses"
+
+    share_id: Mapped[str] = mapped_column(primary_key=True)
+    content: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

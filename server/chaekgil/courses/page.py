@@ -1,0 +1,136 @@
+"""Renders the web page of a shared course, for a recipient without the app."""
+
+import base64
+import hashlib
+import re
+from dataclasses import dataclass
+from datetime import timedelta
+from pathlib import Path
+from urllib.parse import quote
+
+from jinja2 import Environment, FileSystemLoader, StrictUndefined
+from markupsafe import Markup
+
+from chaekgil.clock import get_korean_date
+from chaekgil.courses.app_links import build_app_url
+from chaekgil.courses.outline import Size, project_outline
+from chaekgil.courses.page_text import PAGE_TEXTS, PageText
+from chaekgil.courses.preview_image import IMAGE_SIZE
+from chaekgil.courses.schemas import CourseContent, CourseStop
+from chaekgil.courses.store import SharedCourse
+from chaekgil.routing.schemas import Coordinate
+from chaekgil.settings import Settings
+
+TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
+OUTLINE_SIZE = Size(350, 220)
+OUTLINE_MARGIN = 34
+
+STYLESHEET = (TEMPLATE_DIRECTORY / "page.css").read_text(encoding="utf-8")
+STYLESHEET_HASH = base64.b64encode(hashlib.sha256(STYLESHEET.encode()).digest()).decode()
+CONTENT_SECURITY_POLICY = (
+    f"default-src 'none'; style-src 'sha256-{STYLESHEET_HASH}'; "
+    "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+)
+
+environment = Environment(
+    loader=FileSystemLoader(TEMPLATE_DIRECTORY),
+    autoescape=True,
+    undefined=StrictUndefined,
+    auto_reload=False,
+)
+environment.globals.update(stylesheet=Markup(STYLESHEET), page_texts=PAGE_TEXTS)
+
+
+@dataclass(frozen=True)
+class StopRow:
+    name: str
+    detail: str
+    is_library: bool
+    walk: str | None
+    directions_url: str
+
+
+def render_course_page(
+    shared_course: SharedCourse, language: str, page_url: str, user_agent: str, settings: Settings
+) -> str:
+    course = shared_course.content
+    text = PAGE_TEXTS[language]
+    rows = [
+        _build_row(stop, language, has_leg=index > 0) for index, stop in enumerate(course.stops)
+    ]
+    summary = _format_summary(course, text)
+    last_full_day = get_korean_date(shared_course.expires_at) - timedelta(days=1)
+    fallback_url = str(settings.play_store_url or page_url)
+    return environment.get_template("course.html").render(
+        text=text,
+        title=course.title,
+        description=f"{summary} | {' → '.join(row.name for row in rows)}",
+        summary=summary,
+        rows=rows,
+        is_estimated=_has_estimated_leg(course),
+        outline=project_outline(course, OUTLINE_SIZE, OUTLINE_MARGIN),
+        expiry=text.expiry.format(text.format_date(last_full_day)),
+        page_url=page_url,
+        image_size=IMAGE_SIZE,
+        app_url=build_app_url(shared_course.share_id, user_agent, fallback_url),
+        store_links=_get_store_links(settings),
+    )
+
+
+def render_unavailable_page(language: str, settings: Settings) -> str:
+    text = PAGE_TEXTS[language]
+    return environment.get_template("unavailable.html").render(
+        text=text,
+        title=text.unavailable_title,
+        description=text.unavailable_description,
+        store_links=_get_store_links(settings),
+    )
+
+
+def _get_store_links(settings: Settings) -> dict[str, str]:
+    store_urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
+    return {name: str(url) for name, url in store_urls.items() if url}
+
+
+def _has_estimated_leg(course: CourseContent) -> bool:
+    return any(stop.is_leg_estimated for stop in course.stops[1:])
+
+
+def _format_summary(course: CourseContent, text: PageText) -> str:
+    parts = [text.format_date(course.date)] if course.date else []
+    parts.append(text.format_stop_count(len(course.stops)))
+    if total_minutes := sum(stop.leg_walk_minutes or 0 for stop in course.stops[1:]):
+        parts.append(text.format_walk(total_minutes, _has_estimated_leg(course)))
+    return " · ".join(parts)
+
+
+def _build_row(stop: CourseStop, language: str, has_leg: bool) -> StopRow:
+    text = PAGE_TEXTS[language]
+    if stop.kind == "library":
+        names = stop.library.name_i18n
+        name = getattr(names, language) or names.ko
+        # The Korean name is the one on the building's sign.
+        details = [text.stop_kinds["library"], "" if name == names.ko else names.ko]
+    else:
+        name = stop.place.name
+        details = [text.stop_kinds[stop.place.category], stop.place.address]
+    return StopRow(
+        name=name,
+        detail=" · ".join(filter(None, details)),
+        is_library=stop.kind == "library",
+        walk=_format_leg(stop, text) if has_leg else None,
+        directions_url=_build_directions_url(name, stop.coordinate),
+    )
+
+
+def _format_leg(stop: CourseStop, text: PageText) -> str:
+    meters = round(stop.leg_distance_meters or 0, -1)
+    distance = f"{meters} m" if meters < 1000 else f"{meters / 1000:.1f} km"
+    walk = text.format_walk(stop.leg_walk_minutes or 0, bool(stop.is_leg_estimated))
+    return f"{walk} · {distance}"
+
+
+def _build_directions_url(name: str, coordinate: Coordinate) -> str:
+    # Kakao Map splits the path at commas and slashes, and documents no escape for them.
+    label = quote(re.sub(r"[,/]", " ", name), safe="")
+    return f"https://map.kakao.com/link/to/{label},{coordinate.lat},{coordinate.lng}"

@@ -1,0 +1,59 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Request, Response
+from fastapi.responses import HTMLResponse
+
+from chaekgil.clock import NowDependency
+from chaekgil.courses.page import (
+    CONTENT_SECURITY_POLICY,
+    render_course_page,
+    render_unavailable_page,
+)
+from chaekgil.courses.page_text import select_language
+from chaekgil.courses.preview_image import render_preview_image
+from chaekgil.courses.store import CourseNotFoundError, load_shared_course
+from chaekgil.database import SessionDependency
+from chaekgil.settings import SettingsDependency
+
+PAGE_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": CONTENT_SECURITY_POLICY,
+    # The URL is the only secret, so it must not reach the sites that the page links to.
+    "Referrer-Policy": "no-referrer",
+    "X-Content-Type-Options": "nosniff",
+}
+
+router = APIRouter(prefix="/c", include_in_schema=False)
+
+
+@router.get("/{share_id}")
+def get_course_page(
+    share_id: str,
+    request: Request,
+    session: SessionDependency,
+    settings: SettingsDependency,
+    now: NowDependency,
+    lang: str = "",
+    accept_language: Annotated[str, Header()] = "",
+    user_agent: Annotated[str, Header()] = "",
+) -> HTMLResponse:
+    language = select_language(lang, accept_language)
+    try:
+        shared_course = load_shared_course(session, share_id, now)
+    except CourseNotFoundError:
+        return HTMLResponse(render_unavailable_page(language, settings), 404, PAGE_HEADERS)
+    base_url = str(settings.public_base_url or request.base_url).rstrip("/")
+    page = render_course_page(
+        shared_course, language, f"{base_url}/c/{share_id}", user_agent, settings
+    )
+    return HTMLResponse(page, headers=PAGE_HEADERS)
+
+
+@router.get("/{share_id}/preview.png")
+def get_preview_image(share_id: str, session: SessionDependency, now: NowDependency) -> Response:
+    course = load_shared_course(session, share_id, now).content
+    return Response(
+        render_preview_image(course),
+        headers={"Cache-Control": "public, max-age=3600"},
+        media_type="image/png",
+    )

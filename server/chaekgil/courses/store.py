@@ -1,0 +1,64 @@
+"""Storage and expiry of shared courses."""
+
+import re
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from chaekgil.courses.models import SharedCourseRow
+from chaekgil.courses.schemas import CourseContent
+from chaekgil.errors import NotFoundError
+from chaekgil.jobs import Job
+
+RETENTION_PERIOD = timedelta(days=90)
+# Hexadecimal, because chat apps cut a trailing "-" or "_" off a link.
+SHARE_ID_BYTE_COUNT = 16
+SHARE_ID_PATTERN = re.compile(r"[0-9a-f]{32}")
+
+
+class CourseNotFoundError(NotFoundError):
+    code = "courseNotFound"
+    description = "The course does not exist or has expired."
+
+
+@dataclass(frozen=True)
+class SharedCourse:
+    share_id: str
+    content: CourseContent
+    expires_at: datetime
+
+
+def save_shared_course(session: Session, content: CourseContent, now: datetime) -> str:
+    share_id = secrets.token_hex(SHARE_ID_BYTE_COUNT)
+    session.add(
+        SharedCourseRow(
+            share_id=share_id,
+            content=content.model_dump(mode="json"),
+            expires_at=now + RETENTION_PERIOD,
+        )
+    )
+    return share_id
+
+
+def load_shared_course(session: Session, share_id: str, now: datetime) -> SharedCourse:
+    """Raise CourseNotFoundError for an expired course, whether or not it has been deleted."""
+    if not SHARE_ID_PATTERN.fullmatch(share_id):
+        raise CourseNotFoundError
+    row = session.execute(
+        select(SharedCourseRow.content, SharedCourseRow.expires_at).where(
+            SharedCourseRow.share_id == share_id, SharedCourseRow.expires_at > now
+        )
+    ).one_or_none()
+    if row is None:
+        raise CourseNotFoundError
+    return SharedCourse(share_id, CourseContent.model_validate(row.content), row.expires_at)
+
+
+def delete_expired_courses(session: Session, now: datetime) -> None:
+    session.execute(delete(SharedCourseRow).where(SharedCourseRow.expires_at <= now))
+
+
+COURSE_CLEANUP_JOB = Job("course-cleanup", "17 * * * *", delete_expired_courses)
