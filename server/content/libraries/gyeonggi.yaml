@@ -287,6 +287,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, nursingRoom, cafe, elevator, performanceHall, mediaRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/27/3507827_image2_1.jpg
@@ -299,6 +300,7 @@
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - https://www.bundangnews.co.kr/sub_read.html?uid=28787&section=sc44
     - https://reverting.tistory.com/entry/아이와주말나들이-도서관?category=883317
+    - https://kyeonggi.com/article/20230118580185
   updated_at: 2027-01-10
 
 - id: lib-041
@@ -894,8 +896,8 @@
   address:
     ko: 경기도 김포시 모담공원로 118
     en: 118 Modamgongwon-ro, Gimpo-si, Gyeonggi-do
-  lat: 37.64935
-  lng: 126.689654
+  lat: 37.649849
+  lng: 126.691782
   phone: 031-5186-3950
   website: https://www.gimpo.go.kr/modam/index.do
   data4library_code: '141670'

@@ -178,7 +178,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
-  amenities: [childrenRoom]
+  amenities: [childrenRoom, wheelchairAccess, performanceHall, terrace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/95/3533395_image2_1.jpg
   photo_credit: 한국관광공사
@@ -189,6 +189,8 @@
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
+    - https://www.incheonin.com/news/articleView.html?idxno=32418
+    - http://kjtoday.com/bbs/board.php?bo_table=news&page=7723&wr_id=7355
   updated_at: 2027-01-10
 
 - id: lib-033

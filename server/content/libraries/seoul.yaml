@@ -37,6 +37,7 @@
     zh: 3至12月工作日开放至21:00。1至2月无夜间开放，傍晚前往请先致电确认。韩屋阅览室开放时间为10:00–18:00。
   hours_source: tourApi
   hours_source_date: 2025-09-04
+  parking: none
   amenities: [childrenRoom, cafe, elevator, garden]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/37/3531837_image2_1.jpg
@@ -50,6 +51,7 @@
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 서울시 문화공간 정보 2026-03
     - http://ojs7.ohmynews.com/NWS_Web/View/at_pg_w.aspx?CNTN_CD=A0002267260&PAGE_CD=C1700
+    - https://psyworld.co.kr/1810
   updated_at: 2027-01-10
 
 - id: lib-002
@@ -251,6 +253,7 @@
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 서울시 문화공간 정보 2026-03
+    - https://lib.seoul.go.kr/rwww/html/en/use.jsp
     - https://www.kmib.co.kr/article/view_amp.asp?arcid=0006536487
     - https://photohistory.tistory.com/14660
   updated_at: 2027-01-10
