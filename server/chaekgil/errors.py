@@ -59,6 +59,12 @@ class DatabaseUnavailableError(ApiError):
     description = "The database is unavailable."
 
 
+class InternalError(ApiError):
+    status_code = 500
+    code = "internalError"
+    description = "The server failed to handle the request."
+
+
 def declare_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
     """Build the `responses` argument of a route that can raise error_types."""
     responses: dict[int | str, dict[str, Any]] = {}
@@ -89,5 +95,12 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> Response:
-        logger.error("Database unavailable: %s", getattr(error, "orig", error))
+        cause = str(getattr(error, "orig", error)).partition("\n")[0]
+        logger.error("Database unavailable: %s", cause)
         return DatabaseUnavailableError(headers={"Retry-After": "5"}).build_response()
+
+    # PostgreSQL's message can quote the failing value or row, so only its class is logged.
+    @app.exception_handler(exc.StatementError)
+    async def handle_statement_error(request: Request, error: exc.StatementError) -> Response:
+        logger.error("%s in statement: %s", type(error.orig).__name__, error.statement)
+        return InternalError().build_response()

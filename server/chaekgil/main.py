@@ -19,7 +19,12 @@ from chaekgil.errors import (
     declare_errors,
     register_error_handlers,
 )
+from chaekgil.events.router import router as events_router
+from chaekgil.health import router as health_router
+from chaekgil.imports.cleanup import IMPORT_CLEANUP_JOB
 from chaekgil.jobs import Job, create_scheduler
+from chaekgil.log_privacy import configure_log_privacy
+from chaekgil.places.router import router as places_router
 from chaekgil.rate_limit import RATE_LIMIT_CLEANUP_JOB
 from chaekgil.routing.router import router as routing_router
 from chaekgil.schemas import convert_to_camel_case
@@ -28,7 +33,10 @@ from chaekgil.settings import Settings
 MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS: list[APIRouter] = [
+    health_router,
     catalog_router,
+    events_router,
+    places_router,
     routing_router,
     courses_router,
     course_page_router,
@@ -38,6 +46,7 @@ ROUTERS: list[APIRouter] = [
 JOBS: list[Job] = [
     COURSE_CLEANUP_JOB,
     RATE_LIMIT_CLEANUP_JOB,
+    IMPORT_CLEANUP_JOB,
 ]
 
 
@@ -46,6 +55,7 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
+    configure_log_privacy()
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated
+from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
 from pydantic import Field, HttpUrl, field_validator
@@ -13,7 +14,10 @@ CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
-        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+        env_file=SERVER_DIRECTORY / ".env",
+        env_ignore_empty=True,
+        extra="ignore",
+        hide_input_in_errors=True,
     )
 
     database_url: str = "postgresql://localhost:5432/chaekgil"
@@ -27,6 +31,15 @@ class Settings(BaseSettings):
     ] = Field(default_factory=list)
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, database_url: str) -> str:
+        parts = urlsplit(database_url)
+        is_postgresql = parts.scheme in {"postgres", "postgresql", "postgresql+psycopg"}
+        if not is_postgresql or parts.port == 0 or not parts.path.strip("/"):
+            raise ValueError("expected postgresql://user:password@host:port/database")
+        return database_url
 
     @field_validator("cors_origins", "android_certificate_fingerprints", mode="before")
     @classmethod

@@ -1,0 +1,1 @@
+"""Reads and validates the staff files in server/content."""

@@ -1,0 +1,1 @@
+# The bus stops and rail stations near each library, by library id.
