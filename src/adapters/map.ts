@@ -2,8 +2,7 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { Coordinate } from '@/domain/geo';
 import type { Camera, Point, Size } from '@/domain/mercator';
-
-export type MapColorScheme = 'light' | 'dark';
+import type { ColorScheme } from '@/themes/palettes';
 
 export type MapViewMarker = {
   id: string;
@@ -19,6 +18,9 @@ export type MapViewMarker = {
   accessibilityLabel?: string;
   onPress?: () => void;
 };
+
+/** The dash and gap lengths of a dashed polyline, in points. */
+export const DASH_PATTERN = [8, 6];
 
 export type MapViewPolyline = {
   id: string;
@@ -40,7 +42,7 @@ export type MapViewHandle = {
 
 export type MapViewProps = {
   ref?: Ref<MapViewHandle>;
-  colorScheme: MapColorScheme;
+  colorScheme: ColorScheme;
   /** Read once, at mount. The view keeps its camera when `colorScheme` or its size changes. */
   initialCamera: Camera;
   markers: MapViewMarker[];

@@ -14,6 +14,10 @@ export const TILE_POINTS = 256;
 const EQUATOR_METERS = 40_075_016.686;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
 /** Returns the Web Mercator position of `coordinate`, in points from the world's top left. */
 export function projectCoordinate({ lat, lng }: Coordinate, zoom: number): Point {
   const worldSize = TILE_POINTS * 2 ** zoom;
@@ -39,6 +43,13 @@ export function getMetersPerPoint(lat: number, zoom: number): number {
 export function offsetCamera({ center, zoom }: Camera, offset: Point): Camera {
   const { x, y } = projectCoordinate(center, zoom);
   return { center: unprojectPoint({ x: x + offset.x, y: y + offset.y }, zoom), zoom };
+}
+
+/** True when no point of the view differs visibly between the two cameras. */
+export function areCamerasEqual(first: Camera, second: Camera): boolean {
+  const from = projectCoordinate(first.center, first.zoom);
+  const to = projectCoordinate(second.center, first.zoom);
+  return Math.hypot(to.x - from.x, to.y - from.y) < 1 && Math.abs(first.zoom - second.zoom) < 0.01;
 }
 
 export function getVisibleBounds(camera: Camera, { width, height }: Size): Bounds {

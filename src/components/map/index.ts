@@ -1,0 +1,2 @@
+export * from './MapCanvas';
+export type * from './types';
