@@ -52,7 +52,7 @@ def test_get_route_includes_walk_from_street_to_destination(get_route):
         lambda request: load_response("destination_off_road"), destination="35.1715,129.0515"
     )
 
-    # Valhalla reports 36 minutes and 2,858 m, between street points 23 m and 188 m away.
+    # Valhalla reports 36 minutes and 2,858 m, between street points 14 m and 197 m away.
     assert (response.json()["minutes"], response.json()["distanceMeters"]) == (39, 3069)
 
 

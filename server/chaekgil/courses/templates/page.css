@@ -42,7 +42,9 @@ body {
   overflow-wrap: anywhere;
 }
 
-body:lang(ko) {
+body:lang(ko),
+body:lang(en),
+.stop {
   word-break: keep-all;
 }
 
