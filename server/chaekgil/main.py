@@ -7,6 +7,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
+from chaekgil.assistant.router import router as assistant_router
 from chaekgil.catalog.router import router as catalog_router
 from chaekgil.courses.app_links import router as app_links_router
 from chaekgil.courses.page_router import router as course_page_router
@@ -41,6 +42,7 @@ ROUTERS: list[APIRouter] = [
     courses_router,
     course_page_router,
     app_links_router,
+    assistant_router,
 ]
 
 JOBS: list[Job] = [

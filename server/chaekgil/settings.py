@@ -5,7 +5,7 @@ from typing import Annotated
 from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
-from pydantic import Field, HttpUrl, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -31,6 +31,12 @@ class Settings(BaseSettings):
     ] = Field(default_factory=list)
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
+
+    assistant_model_url: HttpUrl | None = None
+    assistant_model_name: str = "default"
+    assistant_model_api_key: SecretStr | None = None
+    # Below the app's 30-second timeout, so that the catalog query can still answer.
+    assistant_model_timeout_seconds: float = Field(default=25, gt=0)
 
     @field_validator("database_url")
     @classmethod

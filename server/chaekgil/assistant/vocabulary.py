@@ -1,0 +1,94 @@
+"""Loads the vocabulary tables, which map regular expressions to meanings."""
+
+import re
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+import yaml
+
+from chaekgil.catalog.enums import Language
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+FRAGMENT_REFERENCE = re.compile(r"(?<!P)<([a-z]+)>")
+OPTIONAL_SEPARATOR = r"[\s-]*"
+# A term neither starts nor ends inside a Latin word or a number.
+TERM_BOUNDARY = r"(?!(?<=[a-z])[a-z])(?!(?<=\d)\d)"
+
+
+@dataclass(frozen=True)
+class Meaning:
+    """`region.seoul` in a table is the category "region" with the value "seoul"."""
+
+    category: str
+    value: str = ""
+
+
+@dataclass(frozen=True)
+class Term:
+    pattern: re.Pattern[str]
+    meanings: tuple[Meaning, ...]
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    terms: list[Term]
+    numbers: dict[str, int]
+    character_variants: dict[int, str]
+    location_patterns: list[re.Pattern[str]]
+    name_patterns: list[re.Pattern[str]]
+
+
+def read_data_file(relative_path: str) -> dict[str, Any]:
+    content: dict[str, Any] = yaml.safe_load((DATA_DIRECTORY / relative_path).read_bytes())
+    return content
+
+
+def create_literal_term(text: str, meaning: Meaning) -> Term:
+    """Match text whatever its spacing and punctuation."""
+    characters = [character for character in text if character.isalnum()]
+    return Term(_compile_term(r"[\s'.·-]*".join(characters)), (meaning,))
+
+
+@cache
+def get_vocabulary(han_language: Language) -> Vocabulary:
+    """Merge the English and Korean tables with either the Japanese or the Chinese one.
+
+    Those two share characters with different meanings, so only one applies to a question.
+    """
+    tables = [
+        read_data_file(f"vocabulary/{language}.yaml")
+        for language in (Language.EN, Language.KO, han_language)
+    ]
+    variant_pairs = tables[-1].get("character_variants", "").split()
+    return Vocabulary(
+        terms=[term for table in tables for term in _compile_terms(table)],
+        numbers={word: number for table in tables for word, number in table["numbers"].items()},
+        character_variants={ord(variant): standard for variant, standard in variant_pairs},
+        location_patterns=_compile_context_patterns(tables, "location_patterns"),
+        name_patterns=_compile_context_patterns(tables, "name_patterns"),
+    )
+
+
+def _compile_terms(table: dict[str, Any]) -> list[Term]:
+    terms = []
+    for key, sources in table["terms"].items():
+        meanings = tuple(Meaning(*part.split(".")) for part in key.split("+"))
+        for source in re.split(r",\s+", sources.strip()):
+            expanded = FRAGMENT_REFERENCE.sub(lambda match: table["fragments"][match[1]], source)
+            terms.append(Term(_compile_term(expanded.replace(" ", OPTIONAL_SEPARATOR)), meanings))
+    return terms
+
+
+def _compile_term(source: str) -> re.Pattern[str]:
+    return re.compile(f"{TERM_BOUNDARY}(?:{source}){TERM_BOUNDARY}", re.IGNORECASE)
+
+
+def _compile_context_patterns(tables: list[dict[str, Any]], key: str) -> list[re.Pattern[str]]:
+    return [
+        re.compile(source.replace(" ", OPTIONAL_SEPARATOR), re.IGNORECASE)
+        for table in tables
+        for source in table[key]
+    ]
