@@ -41,7 +41,7 @@ function matchClosingRule(rule: ClosingRule, day: CalendarDay): ClosureReason | 
   return undefined;
 }
 
-function hasSameHours(first: DayHours, second: DayHours): boolean {
+export function hasSameHours(first: DayHours, second: DayHours): boolean {
   return (
     first.open === second.open &&
     first.close === second.close &&

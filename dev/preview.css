@@ -1,0 +1,13 @@
+/* A phone breaks Korean lines between words and draws no scrollbar or focus ring on inputs. */
+:lang(ko) {
+  word-break: keep-all;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}

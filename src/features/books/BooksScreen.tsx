@@ -1,0 +1,3 @@
+export function BooksScreen(): null {
+  return null;
+}

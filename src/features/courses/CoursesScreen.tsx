@@ -1,0 +1,3 @@
+export function CoursesScreen(): null {
+  return null;
+}

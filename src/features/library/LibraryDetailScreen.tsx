@@ -1,0 +1,3 @@
+export function LibraryDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { IsoDate } from '@/domain/koreanTime';
+
+export type TabParamList = {
+  Map: undefined;
+  Courses: undefined;
+  Books: undefined;
+  Assistant: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `date` preselects a day of the date strip. */
+  LibraryDetail: { libraryId: string; date?: IsoDate };
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,4 @@
+export * from './palettes';
+export * from './themeContext';
+export * from './tokens';
+export * from './typography';
