@@ -52,6 +52,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    './plugins/withMapTiles',
   ],
   extra: { apiUrl },
 };
