@@ -5,9 +5,11 @@ from datetime import datetime
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import sessionmaker
+from typer.testing import CliRunner
 
 from chaekgil.catalog.schemas import Dataset
 from chaekgil.catalog.store import compute_digest, save_dataset
+from chaekgil.cli import app as cli_app
 from chaekgil.clock import KOREAN_TIME_ZONE, get_now
 from chaekgil.database import create_database_engine, create_session_factory, get_session_factory
 from chaekgil.main import create_app
@@ -108,3 +110,14 @@ def publish_libraries(session):
         return dataset
 
     return publish
+
+
+@pytest.fixture
+def run_cli(session_factory, monkeypatch):
+    """Run a `chaekgil` command in the test's transaction, so that `client` sees its changes."""
+    monkeypatch.setattr("chaekgil.database.create_session_factory", lambda engine: session_factory)
+
+    def run(*arguments):
+        return CliRunner().invoke(cli_app, list(map(str, arguments)), catch_exceptions=False)
+
+    return run
