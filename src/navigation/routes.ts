@@ -5,7 +5,8 @@ import type { IsoDate } from '@/domain/koreanTime';
 
 export type TabParamList = {
   Map: undefined;
-  Courses: undefined;
+  /** A wide screen opens the course that has just been saved in its right pane. */
+  Courses: { savedCourseId: string } | undefined;
   Books: undefined;
   Assistant: undefined;
   Settings: undefined;
@@ -15,6 +16,8 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `date` preselects a day of the date strip. */
   LibraryDetail: { libraryId: string; date?: IsoDate };
+  CourseEditor: { courseId: string };
+  SharedCourse: { shareId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
@@ -25,7 +28,6 @@ export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScree
 type AppParamList = RootParamList;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends AppParamList {}

@@ -1,0 +1,54 @@
+import { getStopCoordinate, type Stop } from './course';
+import { getPathMidpoint, type Leg } from './courseLegs';
+import type { Coordinate } from './geo';
+import { type Point, projectCoordinate, type Size, unprojectPoint } from './mercator';
+
+const STOP_MARKER_SIZE: Size = { width: 34, height: 34 };
+const LABEL_SIZE: Size = { width: 64, height: 24 };
+
+/** Tried in order, from the middle of the leg. The first keeps the label on the line. */
+const LABEL_OFFSETS: Point[] = [
+  { x: 0, y: 0 },
+  { x: 0, y: -32 },
+  { x: 0, y: 32 },
+  { x: 52, y: 0 },
+  { x: -52, y: 0 },
+  { x: 52, y: -32 },
+  { x: -52, y: 32 },
+  { x: 52, y: 32 },
+  { x: -52, y: -32 },
+];
+
+type Box = Point & Size;
+
+function areOverlapping(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
+  );
+}
+
+/** Positions each leg's label clear of the markers at `zoom`. A label with no room is omitted. */
+export function positionLegLabels(
+  stops: readonly Stop[],
+  legs: readonly Leg[],
+  zoom: number,
+): { leg: Leg; coordinate: Coordinate }[] {
+  const occupiedBoxes: Box[] = stops.map((stop) => ({
+    ...projectCoordinate(getStopCoordinate(stop), zoom),
+    ...STOP_MARKER_SIZE,
+  }));
+  return legs.flatMap((leg) => {
+    const midpoint = projectCoordinate(getPathMidpoint(leg.path), zoom);
+    const freeBox = LABEL_OFFSETS.map(({ x, y }) => ({
+      x: midpoint.x + x,
+      y: midpoint.y + y,
+      ...LABEL_SIZE,
+    })).find((box) => !occupiedBoxes.some((occupiedBox) => areOverlapping(box, occupiedBox)));
+    if (!freeBox) {
+      return [];
+    }
+    occupiedBoxes.push(freeBox);
+    return [{ leg, coordinate: unprojectPoint(freeBox, zoom) }];
+  });
+}
