@@ -1,14 +1,16 @@
 """Typed errors, their OpenAPI declarations and their exception handlers."""
 
 import logging
+from http import HTTPStatus
 from typing import Any, ClassVar
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
+from starlette.exceptions import HTTPException
 
-from chaekgil.schemas import Schema
+from chaekgil.schemas import Schema, convert_to_camel_case
 
 logger = logging.getLogger(__name__)
 
@@ -91,6 +93,15 @@ def register_error_handlers(app: FastAPI) -> None:
             for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
         )
         return InvalidRequestError(detail.encode(errors="replace").decode()).build_response()
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(request: Request, error: HTTPException) -> Response:
+        # FastAPI reports most unparsable bodies as 422, but undecodable ones as 400.
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return InvalidRequestError(error.detail).build_response()
+        code = convert_to_camel_case(HTTPStatus(error.status_code).name.lower())
+        body = ErrorResponse(code=code, detail=error.detail)
+        return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)

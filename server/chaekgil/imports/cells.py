@@ -1,8 +1,10 @@
 """Pydantic types for the values that staff type into CSV cells and YAML fields."""
 
 import re
+import time
 import unicodedata
 from collections.abc import Mapping
+from contextlib import suppress
 from datetime import date
 from enum import StrEnum
 from typing import Annotated
@@ -15,6 +17,8 @@ from chaekgil.geo import Latitude, Longitude
 
 MIN_YEAR = 1900
 MAX_URL_LENGTH = 2000
+MONTH_NAME_FORMATS = ("%d %b %Y", "%d-%b-%Y", "%d %B %Y", "%b %d, %Y", "%B %d, %Y")
+SPREADSHEET_ERRORS = {"#DIV/0!", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 
 _YEAR_FIRST_DATE = re.compile(
     r"""
@@ -27,9 +31,12 @@ _YEAR_FIRST_DATE = re.compile(
 
 
 def parse_date(value: object) -> object:
-    """Parse a date that starts with its year. Other orders are ambiguous and are refused."""
+    """Parse a date that starts with its year or names its month. 01/02/2027 is ambiguous."""
     if not isinstance(value, str):
         return value
+    for date_format in MONTH_NAME_FORMATS:
+        with suppress(ValueError):
+            return date(*time.strptime(value, date_format)[:3])
     match = _YEAR_FIRST_DATE.fullmatch(unicodedata.normalize("NFKC", value))
     if match is None:
         raise ValueError("expected a date that starts with its 4-digit year, such as 2027-03-01")
@@ -53,6 +60,8 @@ def clean_text(value: object) -> object:
     text = " ".join(re.sub("[\u200b\ufeff]", "", value).split())
     if re.search("[\x00-\x1f\x7f-\x9f\ufffd]", text):
         raise ValueError("the text contains a control character or U+FFFD")
+    if text in SPREADSHEET_ERRORS:
+        raise ValueError("the cell contains a spreadsheet formula error")
     return text
 
 
@@ -67,7 +76,10 @@ def accept_synonyms(synonyms: Mapping[str, StrEnum]) -> BeforeValidator:
     """Validate an enum cell case-insensitively, and also accept the keys of synonyms."""
 
     def resolve_synonym(value: object) -> object:
-        return synonyms.get(value, value.casefold()) if isinstance(value, str) else value
+        if not isinstance(value, str):
+            return value
+        name = unicodedata.normalize("NFKC", value).casefold()
+        return synonyms.get(name, name)
 
     return BeforeValidator(resolve_synonym)
 

@@ -15,7 +15,7 @@ from chaekgil.imports.models import ImportedRecord
 from chaekgil.imports.table import TableRow, read_table
 
 # What staff and data exports put in a cell that has no value.
-EMPTY_MARKERS = {"", "-", "n/a", "#n/a", "na", "null", "none", "nan"}
+EMPTY_MARKERS = {"", "-", "n/a", "#n/a", "null"}
 
 
 class RowStatus(StrEnum):

@@ -42,6 +42,7 @@ EQUIVALENT_FILES = {
     "header spelling": f"Title,KIND,Venue,Lat,Lng,Start Date,endDate\n{ROW}".encode(),
     "Korean kind": PLAIN_TEXT.replace("exhibition", "전시").encode(),
     "capitalized kind": PLAIN_TEXT.replace("exhibition", "Exhibition").encode(),
+    "full-width kind": PLAIN_TEXT.replace("exhibition", "ｅｘｈｉｂｉｔｉｏｎ").encode(),
     "line break in a cell": PLAIN_TEXT.replace("겨울 사진전", '"겨울\n사진전"').encode(),
     "empty markers": f"{HEADER},price,url\n{ROW},-,N/A\n".encode(),
 }
@@ -71,6 +72,8 @@ def test_spreadsheet_forms_give_the_same_row(tmp_path, name):
         "2027. 1. 5.",
         "2027/1/5",
         "20270105",
+        "5-Jan-2027",
+        "January 5, 2027",
         "2027년 1월 5일",
         "2027-01-05(화)",
         "2027년 1월 5일 화요일",
@@ -79,7 +82,7 @@ def test_spreadsheet_forms_give_the_same_row(tmp_path, name):
         "2027-01-05 오전 12:00:00",
     ],
 )
-def test_year_first_dates_are_read(tmp_path, spelling):
+def test_unambiguous_dates_are_read(tmp_path, spelling):
     assert parse_events(tmp_path, {"start_date": spelling}).rows_by_line == {2: EXPECTED_ROW}
 
 
@@ -89,6 +92,7 @@ def test_year_first_dates_are_read(tmp_path, spelling):
         ({"title": ""}, "title: a value is required"),
         ({"title": "가" * 501}, "title: "),
         ({"title": "겨울\x00"}, "title: the text contains a control character"),
+        ({"venue": "#REF!"}, "venue: the cell contains a spreadsheet formula error"),
         ({"kind": "festival"}, "kind: Input should be 'performance' or 'exhibition'"),
         ({"lat": "126.978", "lng": "37.5665"}, "lat: Input should be less than or equal to 39"),
         ({"start_date": "01/05/2027"}, "start_date: expected a date that starts with its"),
