@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/themes';
 
+import { LayerDrawing } from './LayerDrawing';
 import { STATE_DRAWINGS, STATE_VIEW_BOX } from './stateDrawings';
 
-export type StateIllustrationName = keyof typeof STATE_DRAWINGS;
-
-type StateIllustrationProps = { name: StateIllustrationName };
+interface StateIllustrationProps {
+  name: keyof typeof STATE_DRAWINGS;
+  width?: number;
+}
 
 /** The decorative picture of an empty, offline or error state. */
-export function StateIllustration({ name }: StateIllustrationProps): ReactElement {
+export function StateIllustration({ name, width = 120 }: StateIllustrationProps): ReactElement {
   const { colors } = useTheme();
   const layers = STATE_DRAWINGS[name]({
     line: colors.textMuted,
@@ -20,14 +20,6 @@ export function StateIllustration({ name }: StateIllustrationProps): ReactElemen
     accent: colors.primary,
   });
   return (
-    <View aria-hidden>
-      <Svg width={120} height={96} viewBox={STATE_VIEW_BOX}>
-        <G strokeLinecap="round" strokeLinejoin="round">
-          {layers.map((layer, index) => (
-            <Path key={index} {...layer} />
-          ))}
-        </G>
-      </Svg>
-    </View>
+    <LayerDrawing layers={layers} viewBox={STATE_VIEW_BOX} style={{ width, height: width * 0.8 }} />
   );
 }

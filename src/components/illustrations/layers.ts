@@ -2,13 +2,13 @@ import { PIGMENTS } from './palettes';
 import { drawRect } from './paths';
 
 /** The props of one SVG path. A scene merges its shapes by color to keep the native view count low. */
-export type Layer = {
+export interface Layer {
   d: string;
   fill: string;
   stroke?: string;
   strokeWidth?: number;
   opacity?: number;
-};
+}
 
 /**
  * Scenes are centered on x = 0. A square thumbnail shows x from -150 to 150, a phone's hero about
@@ -30,7 +30,12 @@ export function fillBelow(color: string, y: number): Layer {
   return fillPath(color, drawRect(-400, y, 800, 300 - y));
 }
 
-type Shelf = { x: number; baseY: number; width: number; height: number };
+interface Shelf {
+  x: number;
+  baseY: number;
+  width: number;
+  height: number;
+}
 
 const SPINE_COLORS = [PIGMENTS.red, PIGMENTS.navy, PIGMENTS.gold, PIGMENTS.green];
 // The lengths are coprime, so the pattern does not visibly repeat along a shelf.
@@ -42,7 +47,7 @@ const SPINE_HEIGHT_RATIOS = [0.92, 0.78, 1, 0.84, 0.7, 0.96, 0.8];
 export function fillShelves(shelves: Shelf[]): Layer[] {
   const paths = SPINE_COLORS.map(() => '');
   let bookIndex = 0;
-  const getNextValue = (values: number[]): number => values[bookIndex % values.length] ?? 0;
+  const getNextValue = (values: number[]): number => values[bookIndex % values.length];
 
   for (const shelf of shelves) {
     const endX = shelf.x + shelf.width;
@@ -54,5 +59,5 @@ export function fillShelves(shelves: Shelf[]): Layer[] {
       x += width + 1;
     }
   }
-  return SPINE_COLORS.map((color, index) => fillPath(color, paths[index] ?? ''));
+  return SPINE_COLORS.map((color, index) => fillPath(color, paths[index]));
 }

@@ -14,7 +14,7 @@ export const PIGMENTS = {
 } as const;
 
 /** A season or time of day. */
-export type Palette = {
+export interface Palette {
   sky: string;
   sun: string;
   cloud: string;
@@ -33,7 +33,7 @@ export type Palette = {
   backdropLight: string;
   /** A light interior wall. */
   wall: string;
-};
+}
 
 const morning: Palette = {
   sky: '#F0D9B2',
@@ -168,4 +168,13 @@ const night: Palette = {
   wall: '#E5B98C',
 };
 
-export const PALETTES = [morning, summer, dusk, spring, winter, autumn, night] as const;
+const PALETTES = [morning, summer, dusk, spring, winter, autumn, night];
+
+// Consecutive ids, which are neighbors in a list, get consecutive hashes and so different palettes.
+export function hashSeed(seed: string): number {
+  return [...seed].reduce((hash, character) => (hash * 10 + character.charCodeAt(0)) % 1e9, 0);
+}
+
+export function selectPalette(hash: number): Palette {
+  return PALETTES[hash % PALETTES.length];
+}

@@ -3,7 +3,12 @@ import { drawArch, drawCircle, drawEllipse, drawRect, drawRoundedRect, drawSpark
 
 export const STATE_VIEW_BOX = '0 0 120 96';
 
-export type StateColors = { line: string; paper: string; shade: string; accent: string };
+export interface StateColors {
+  line: string;
+  paper: string;
+  shade: string;
+  accent: string;
+}
 
 function outlinePath(colors: StateColors, fill: string, d: string): Layer {
   return { d, fill, stroke: colors.line, strokeWidth: 2 };

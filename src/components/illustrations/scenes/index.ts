@@ -1,7 +1,7 @@
 import type { KindTag } from '@/domain/library';
 
 import type { Layer } from '../layers';
-import { PALETTES, type Palette } from '../palettes';
+import { hashSeed, type Palette, selectPalette } from '../palettes';
 import { drawLandmarkScene, drawNeighborhoodScene, drawScienceScene } from './buildings';
 import {
   drawArtScene,
@@ -25,15 +25,12 @@ const SCENES: Record<KindTag, (palette: Palette) => Layer[]> = {
   neighborhood: drawNeighborhoodScene,
 };
 
-export type Scene = { layers: Layer[]; isMirrored: boolean };
-
-// Consecutive ids, which are neighbors in a list, get consecutive hashes and so different palettes.
-function hashSeed(seed: string): number {
-  return [...seed].reduce((hash, character) => (hash * 10 + character.charCodeAt(0)) % 1e9, 0);
+export interface Scene {
+  layers: Layer[];
+  isMirrored: boolean;
 }
 
 export function buildScene(kind: KindTag, seed: string): Scene {
   const hash = hashSeed(seed);
-  const palette = PALETTES[hash % PALETTES.length] ?? PALETTES[0];
-  return { layers: SCENES[kind](palette), isMirrored: hash % 2 === 1 };
+  return { layers: SCENES[kind](selectPalette(hash)), isMirrored: hash % 2 === 1 };
 }

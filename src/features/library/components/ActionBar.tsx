@@ -1,0 +1,68 @@
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
+import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FloatingBar } from '@/components/FloatingBar';
+import type { IsoDate } from '@/domain/koreanTime';
+import type { Library } from '@/domain/library';
+import { AddToCourseSheet } from '@/features/courses/AddToCourseSheet';
+import { spacing } from '@/themes';
+
+import type { Directions } from '../hooks/useDirections';
+import { useLibraryText } from '../hooks/useLibraryText';
+
+/** Both labels must fit on one line of a 360-point screen. */
+const FONT_SCALE_LIMIT = 1.15;
+
+interface ActionBarProps {
+  library: Library;
+  /** The date of a new course. */
+  date?: IsoDate;
+  onRequestDirections: Directions['requestDirections'];
+}
+
+export function ActionBar({ library, date, onRequestDirections }: ActionBarProps): ReactElement {
+  const { t, localize } = useLibraryText();
+  const [isCourseSheetVisible, setIsCourseSheetVisible] = useState(false);
+  const { nameI18n, lat, lng } = library;
+
+  return (
+    <>
+      <FloatingBar>
+        <Button
+          variant="secondary"
+          icon={Add01Icon}
+          label={t('actions.addToCourse')}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+          style={styles.button}
+          onPress={() => setIsCourseSheetVisible(true)}
+        />
+        <Button
+          icon={Navigation03Icon}
+          label={t('actions.directions')}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+          style={styles.button}
+          onPress={() =>
+            onRequestDirections({
+              destination: { name: nameI18n.ko, lat, lng },
+              label: localize(nameI18n),
+              defaultMode: 'transit',
+            })
+          }
+        />
+      </FloatingBar>
+      <AddToCourseSheet
+        library={library}
+        date={date}
+        isVisible={isCourseSheetVisible}
+        onClose={() => setIsCourseSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '42%', paddingHorizontal: spacing.sm },
+});

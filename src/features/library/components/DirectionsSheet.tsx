@@ -1,0 +1,99 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import Bus01Icon from '@hugeicons/core-free-icons/Bus01Icon';
+import Car01Icon from '@hugeicons/core-free-icons/Car01Icon';
+import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon';
+import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
+import WalkingIcon from '@hugeicons/core-free-icons/WalkingIcon';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { Touchable } from '@/components/Touchable';
+import { buildWebUrl, MAP_APPS, TRAVEL_MODES, type TravelMode } from '@/domain/directions';
+import { joinParts } from '@/i18n/formatters';
+import { createThemedStyles, spacing } from '@/themes';
+
+import type { Directions } from '../hooks/useDirections';
+import { useLibraryText } from '../hooks/useLibraryText';
+
+const MODE_ICONS = { transit: Bus01Icon, walk: WalkingIcon, car: Car01Icon };
+
+export function DirectionsSheet({ directions }: { directions: Directions }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useLibraryText();
+  const [pickedMode, setPickedMode] = useState<TravelMode>();
+  const { picker, openMapApp } = directions;
+  if (!picker.item) {
+    return null;
+  }
+  const { destination, label, defaultMode, installedApps } = picker.item;
+  const mode = pickedMode ?? defaultMode;
+
+  return (
+    <Sheet isVisible={picker.isVisible} title={t('actions.directions')} onClose={picker.close}>
+      <AppText color="textMuted" style={styles.destination}>
+        {label}
+      </AppText>
+      <View role="radiogroup" aria-label={t('directions.modeLabel')} style={styles.modes}>
+        {TRAVEL_MODES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            icon={MODE_ICONS[option]}
+            label={t(`directions.modes.${option}`)}
+            isSelected={option === mode}
+            style={styles.mode}
+            onPress={() => setPickedMode(option)}
+          />
+        ))}
+      </View>
+      <View>
+        {MAP_APPS.map((app) => {
+          const isInstalled = installedApps.includes(app);
+          const opensBrowser = !isInstalled && buildWebUrl(app, destination) !== undefined;
+          const uninstalledKey = opensBrowser
+            ? 'directions.opensBrowser'
+            : 'directions.notInstalled';
+          return (
+            <Touchable
+              key={app}
+              disabled={!isInstalled && !opensBrowser}
+              style={styles.app}
+              onPress={() => openMapApp(app, mode)}
+            >
+              <Icon glyph={opensBrowser ? Globe02Icon : MapsIcon} size={24} color="primary" />
+              <View style={styles.appText}>
+                <AppText variant="bodyStrong">{t(`directions.apps.${app}`)}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {joinParts(
+                    t(isInstalled ? 'directions.opensApp' : uninstalledKey),
+                    app === 'google' && t('directions.transitOnly'),
+                  )}
+                </AppText>
+              </View>
+              <Icon glyph={ArrowRight01Icon} size={18} color="textMuted" />
+            </Touchable>
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  destination: { marginTop: -spacing.lg },
+  modes: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  mode: { flexGrow: 1 },
+  app: {
+    alignItems: 'center',
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  appText: { flex: 1 },
+}));

@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { getDistanceMeters } from '@/domain/geo';
+import type { Library } from '@/domain/library';
+import { joinParts } from '@/i18n/formatters';
+import { useOrigin } from '@/stores/originStore';
+import { spacing } from '@/themes';
+
+import { useLibraryText } from '../hooks/useLibraryText';
+
+/** A longer name takes the smaller size, so that it does not push the status off the screen. */
+const MAX_DISPLAY_NAME_LENGTH = 20;
+
+export const TitleBlock = memo(function TitleBlock({
+  library,
+}: {
+  library: Library;
+}): ReactElement {
+  const { localize, formatKinds, formatArea, formatDistance } = useLibraryText();
+  const distanceMeters = getDistanceMeters(useOrigin(), library);
+  const name = localize(library.nameI18n);
+
+  return (
+    <View style={styles.block}>
+      <AppText variant="captionStrong" color="primary">
+        {formatKinds(library)}
+      </AppText>
+      <AppText
+        role="heading"
+        variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        maxFontSizeMultiplier={1.5}
+      >
+        {name}
+      </AppText>
+      {name !== library.nameI18n.ko && (
+        <AppText variant="subheading" color="textMuted" accessibilityLanguage="ko" selectable>
+          {library.nameI18n.ko}
+        </AppText>
+      )}
+      <AppText variant="caption" color="textMuted">
+        {joinParts(formatArea(library), formatDistance(distanceMeters))}
+      </AppText>
+      <AppText style={styles.summary}>{localize(library.summaryI18n)}</AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: { gap: 2 },
+  summary: { marginTop: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import { useMemo, useState } from 'react';
+
+import { filterByDate } from '@/domain/dateRange';
+import { type IsoDate, toEpochDay } from '@/domain/koreanTime';
+import type { Library, Program } from '@/domain/library';
+import type { NearbyEvent } from '@/domain/nearbyEvent';
+import { useNearbyEvents } from '@/queries/useNearbyEvents';
+import { useToday } from '@/stores/clockStore';
+import { useDataset } from '@/stores/datasetStore';
+
+export interface LibraryDetailState {
+  /** Null until the user picks a date, and again once that date has passed. */
+  selectedDate: IsoDate | null;
+  selectDate: (date: IsoDate | null) => void;
+  /** Narrowed to `selectedDate`, earliest first. */
+  programs: Program[];
+  /** Narrowed to `selectedDate`, nearest first. Undefined while loading and after a failure. */
+  events: NearbyEvent[] | undefined;
+  eventsError: Error | null;
+  retryEvents: () => void;
+}
+
+export function useLibraryDetail(library: Library, initialDate?: IsoDate): LibraryDetailState {
+  const today = useToday();
+  const dataset = useDataset();
+  const { data: allEvents, error: eventsError, refetch } = useNearbyEvents(library);
+  const [pickedDate, selectDate] = useState(initialDate ?? null);
+  const selectedDate = pickedDate && pickedDate >= today ? pickedDate : null;
+
+  const programs = useMemo(() => {
+    const libraryPrograms = dataset.programs.filter(({ libraryId }) => libraryId === library.id);
+    return filterByDate(libraryPrograms, today, selectedDate).sort(
+      (first, second) => toEpochDay(first.startDate) - toEpochDay(second.startDate),
+    );
+  }, [dataset, library.id, today, selectedDate]);
+
+  const events = useMemo(
+    () => allEvents && filterByDate(allEvents, today, selectedDate),
+    [allEvents, today, selectedDate],
+  );
+
+  return { selectedDate, selectDate, programs, events, eventsError, retryEvents: refetch };
+}

@@ -1,0 +1,12 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { fetchNearbyEvents } from '@/api/events';
+import type { Coordinate } from '@/domain/geo';
+import type { NearbyEvent } from '@/domain/nearbyEvent';
+
+export function useNearbyEvents({ lat, lng }: Coordinate): UseQueryResult<NearbyEvent[]> {
+  return useQuery({
+    queryKey: ['events', lat, lng],
+    queryFn: () => fetchNearbyEvents({ lat, lng }),
+  });
+}
