@@ -13,6 +13,7 @@ from chaekgil.command_errors import describe_failure
 from chaekgil.database import open_session
 from chaekgil.settings import CONTENT_DIRECTORY
 from programs_and_events import replace_sample_events, replace_sample_programs
+from rankings import replace_sample_rankings
 
 
 def load_development_content() -> None:
@@ -24,6 +25,7 @@ def load_development_content() -> None:
         store_content(session, content)
         replace_sample_programs(session, libraries, today)
         replace_sample_events(session, libraries, today)
+        replace_sample_rankings(session, libraries, datetime.now(UTC))
         session.commit()
     print(f"Loaded {len(libraries)} libraries and the sample content.")
 

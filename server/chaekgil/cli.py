@@ -4,6 +4,7 @@ import json
 
 import typer
 
+from chaekgil.books.commands import app as books_app
 from chaekgil.catalog.commands import catalog_app, programs_app
 from chaekgil.command_errors import ErrorReportingGroup
 from chaekgil.events.commands import app as events_app
@@ -23,6 +24,7 @@ app.add_typer(catalog_app, name="catalog")
 app.add_typer(programs_app, name="programs")
 app.add_typer(events_app, name="events")
 app.add_typer(places_app, name="places")
+app.add_typer(books_app, name="books")
 
 
 @database_app.command("create")

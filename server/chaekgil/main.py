@@ -8,6 +8,8 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
 from chaekgil.assistant.router import router as assistant_router
+from chaekgil.books.refresh import create_refresh_jobs
+from chaekgil.books.router import router as books_router
 from chaekgil.catalog.router import router as catalog_router
 from chaekgil.courses.app_links import router as app_links_router
 from chaekgil.courses.page_router import router as course_page_router
@@ -42,6 +44,7 @@ ROUTERS: list[APIRouter] = [
     courses_router,
     course_page_router,
     app_links_router,
+    books_router,
     assistant_router,
 ]
 
@@ -64,7 +67,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(JOBS, session_factory)
+        jobs = [*JOBS, *create_refresh_jobs(session_factory, settings)]
+        scheduler = create_scheduler(jobs, session_factory)
         scheduler.start()
         yield
         scheduler.shutdown()
@@ -77,7 +81,10 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
-        responses=declare_errors(InvalidRequestError, DatabaseUnavailableError),
+        responses={
+            413: {"description": "The request body exceeds the limit of the endpoint."},
+            **declare_errors(InvalidRequestError, DatabaseUnavailableError),
+        },
         # The interactive pages load scripts from third-party hosts.
         docs=None,
     )

@@ -38,6 +38,10 @@ class Settings(BaseSettings):
     # Below the app's 30-second timeout, so that the catalog query can still answer.
     assistant_model_timeout_seconds: float = Field(default=25, gt=0)
 
+    data4library_api_key: SecretStr | None = None
+    data4library_url: HttpUrl = HttpUrl("https://data4library.kr/api/")
+    data4library_daily_quota: int = Field(default=500, ge=1, le=1_000_000)
+
     @field_validator("database_url")
     @classmethod
     def check_database_url(cls, database_url: str) -> str:
