@@ -47,7 +47,8 @@ def _search_libraries(query: Query) -> list[Library]:
     question, context, index = query.question, query.context, query.index
     candidate_ids = set(context.library_ids if question.is_follow_up else index.libraries_by_id)
     if question.name_fragment:
-        candidate_ids &= index.find_ids_by_name_fragment(question.name_fragment)
+        named_libraries = index.find_libraries_by_name_fragment(question.name_fragment)
+        candidate_ids &= {library.id for library in named_libraries}
     return [
         library
         for library in index.dataset.libraries

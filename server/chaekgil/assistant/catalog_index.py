@@ -1,13 +1,14 @@
 """The terms that come from the catalog: its districts and its library names."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 
+from chaekgil.assistant.scanner import normalize_text
 from chaekgil.assistant.vocabulary import Meaning, Term, create_literal_term, read_data_file
 from chaekgil.catalog.schemas import Dataset, Library, LocalizedText
 
 DISTRICT_SUFFIX = re.compile(r"(?:[시군구읍면동市郡区邑面洞]|-(?:si|gun|gu|eup|myeon|dong))$")
+OPTIONAL_NAME_PART = re.compile(r"\s*\(.*?\)| (?:Public|Metropolitan|City)(?= Library)|시립")
 # Without its suffix, a shorter Korean name such as 중구 is an ordinary syllable.
 MIN_SHORTENED_DISTRICT_LENGTH = 3
 MIN_NAME_FRAGMENT_LENGTH = 2
@@ -22,17 +23,19 @@ class CatalogIndex:
     name_terms: list[Term]
     names_by_id: dict[str, list[str]]
 
-    def find_ids_by_name_fragment(self, fragment: str) -> frozenset[str]:
+    def find_libraries_by_name_fragment(self, fragment: str) -> list[Library]:
         """A Latin fragment must be a whole word of the name."""
         if len(fragment) < MIN_NAME_FRAGMENT_LENGTH:
-            return frozenset()
+            return []
         key = fragment.casefold()
-        return frozenset(
-            library_id
-            for library_id, names in self.names_by_id.items()
-            for name in map(str.casefold, names)
-            if key in (re.findall(r"\w+", name) if key.isascii() else name.replace(" ", ""))
-        )
+        return [
+            library
+            for library in self.dataset.libraries
+            if any(
+                key in (re.findall(r"\w+", name) if key.isascii() else name.replace(" ", ""))
+                for name in map(str.casefold, self.names_by_id[library.id])
+            )
+        ]
 
 
 _cached_index: CatalogIndex | None = None
@@ -74,9 +77,9 @@ def _build_catalog_index(dataset: Dataset) -> CatalogIndex:
 
 
 def _list_spellings(text: LocalizedText) -> list[str]:
-    """Each translation, with and without its parenthesized part."""
-    translations = [unicodedata.normalize("NFKC", value) for value in text.model_dump().values()]
-    shortened = [re.sub(r"\s*\(.*?\)", "", value) for value in translations]
+    """Each translation, with and without the parts that people leave out."""
+    translations = [normalize_text(value) for value in text.model_dump().values()]
+    shortened = [OPTIONAL_NAME_PART.sub("", value) for value in translations]
     return [spelling for spelling in dict.fromkeys(translations + shortened) if spelling]
 
 

@@ -19,6 +19,8 @@ def describe_dates(schedule: ScheduleCondition, phrasebook: Phrasebook) -> str:
     is_consecutive = (dates[-1] - dates[0]).days == len(dates) - 1
     if len(dates) > 2 and is_consecutive:
         return phrasebook.format_phrase(f"dateRange.{mode}", first=texts[0], last=texts[-1])
+    if schedule.accepts_any_date and {day.isoweekday() for day in dates} == {1, 2, 3, 4, 5}:
+        return phrasebook.format_phrase("dateRange.weekday", first=texts[0], last=texts[-1])
     return phrasebook.join_items(mode, texts)
 
 

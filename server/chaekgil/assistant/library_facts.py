@@ -56,11 +56,11 @@ def _describe_hours(
         return
 
     def describe_weekday(weekday: int) -> str:
-        key = cast(WeekdayKey, str(weekday))
-        if hours := library.weekly_hours.get(key):
+        if weekday in _list_closed_weekdays(library):
+            return phrasebook.format_phrase("facts.closed")
+        if hours := library.weekly_hours.get(cast(WeekdayKey, str(weekday))):
             return _format_hours(hours, phrasebook)
-        is_closed = key in library.weekly_hours or weekday in _list_closed_weekdays(library)
-        return phrasebook.format_phrase("facts.closed" if is_closed else "facts.unknown")
+        return phrasebook.format_phrase("facts.unknown")
 
     for hours_text, weekdays in groupby(WEEKDAYS_FROM_MONDAY, describe_weekday):
         first, *others = [phrasebook.format_phrase(f"weekdays.{weekday}") for weekday in weekdays]
@@ -118,7 +118,9 @@ def _describe_closing_rules(
     for rule_weekday, rules in groupby(monthly_rules, lambda rule: rule.weekday):
         yield phrasebook.format_phrase(
             "facts.nthWeekday",
-            ordinals=phrasebook.join_phrases("all", "facts.ordinals", (rule.nth for rule in rules)),
+            ordinals=phrasebook.join_phrases(
+                "ordinal", "facts.ordinals", (rule.nth for rule in rules)
+            ),
             weekday=phrasebook.format_phrase(f"weekdays.{rule_weekday}"),
         )
     for rule in library.closing_rules:

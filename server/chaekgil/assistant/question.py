@@ -21,7 +21,7 @@ UNCHECKED_CATEGORIES = {"unknown", "unsupported", "offTopic"}
 LIBRARY_CATEGORIES = ("library", "name", "nameFragment", "reference", "ordinal")
 NEW_SEARCH_CATEGORIES = ("library", "name", "nameFragment", "region", "district", "kind", "nearby")
 
-Refusal = Literal["notUnderstood", "unknownLocation", "unsupportedCondition"]
+Refusal = Literal["notUnderstood", "unknownLocation", "unsupportedCondition", "greeting"]
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ def parse_question(
     """now is in Korean time."""
     sentence = create_sentence(text, language)
     tokens = apply_negations(scan_with_library_names(sentence, index))
-    refers_to_context = bool(context.library_ids) and has_category(tokens, "reference", "ordinal")
+    refers_to_context = bool(context.library_ids) and _has_context_reference(tokens)
     is_follow_up = refers_to_context or (
         bool(context.library_ids) and not has_category(tokens, *NEW_SEARCH_CATEGORIES)
     )
@@ -81,10 +81,22 @@ def parse_question(
             index.dataset.public_holidays,
         )
     except UnresolvableTokenError as error:
+        # A named library's weekly hours answer the question whatever its day was.
         phrases = (sentence.get_phrase(error.token),)
-        return replace(question, unchecked_phrases=phrases, refusal="unsupportedCondition")
+        refusal: Refusal | None = None if named_ids else "unsupportedCondition"
+        return replace(question, unchecked_phrases=phrases, refusal=refusal)
     question = replace(question, conditions=replace(_parse_conditions(tokens), schedule=schedule))
     return _check_answerable(question, sentence, tokens, unchecked)
+
+
+def _has_context_reference(tokens: list[Token]) -> bool:
+    """In "Libraries in Busan, are they open?", "they" is not the previous answer."""
+    for token in tokens:
+        if token.category in {"reference", "ordinal"}:
+            return True
+        if token.category in {"region", "district", "name"} and has_category(tokens, "library"):
+            return False
+    return False
 
 
 def _check_answerable(
@@ -115,7 +127,8 @@ def _check_answerable(
         return replace(question, refusal="unsupportedCondition")
     if has_category(tokens, "library") and not question.topics:
         return question
-    return replace(question, refusal="notUnderstood")
+    is_greeting = has_category(tokens, "greeting")
+    return replace(question, refusal="greeting" if is_greeting else "notUnderstood")
 
 
 def _is_off_topic(question: Question, tokens: list[Token]) -> bool:
@@ -150,7 +163,7 @@ def _parse_topics(tokens: list[Token], *, is_about_named_library: bool) -> tuple
     topics = list_values(tokens, "topic")
     has_day = has_category(tokens, *DAY_CATEGORIES)
     asks_about_closing = has_category(tokens, "closed") and not has_day
-    if has_category(tokens, "when") or (is_about_named_library and not topics):
+    if not topics and (is_about_named_library or has_category(tokens, "when")):
         if asks_about_closing:
             topics.append("closingDays")
         elif has_category(tokens, "when", "open", *TIME_CATEGORIES):

@@ -47,9 +47,13 @@ class Sentence:
         return any(pattern.search(marked_text) for pattern in patterns)
 
 
-def create_sentence(text: str, language: Language) -> Sentence:
+def normalize_text(text: str) -> str:
     text = unicodedata.normalize("NFKC", text).replace("’", "'")
-    text = " ".join(re.sub(f"[{PHRASE_START}{PHRASE_END}]", " ", text).split())
+    return " ".join(re.sub(f"[{PHRASE_START}{PHRASE_END}]", " ", text).split())
+
+
+def create_sentence(text: str, language: Language) -> Sentence:
+    text = normalize_text(text)
     is_japanese = bool(KANA.search(text)) or language == Language.JA
     vocabulary = get_vocabulary(Language.JA if is_japanese else Language.ZH)
     return Sentence(text.translate(vocabulary.character_variants), vocabulary)

@@ -49,32 +49,24 @@ def parse_schedule(
     if negated:
         raise UnresolvableTokenError(negated[0])
 
-    states = {
-        (token.category == "closed") != token.is_negated
-        for token in tokens
-        if token.category in {"open", "closed"}
-    }
-    if not (dates or times or states):
-        return None
     state_tokens = [token for token in tokens if token.category in {"open", "closed"}]
-    if states == {True, False} and len(dates) > 1:
-        raise UnresolvableTokenError(state_tokens[-1])
-    # "Closes at 22:00" asks for the closing time, whereas "not open at 22:00" has no query.
-    if states == {True} and times:
-        if has_category(tokens, "now"):
-            times = []
-        elif any(token.is_negated for token in state_tokens):
-            raise UnresolvableTokenError(state_tokens[0])
-        else:
-            states = set()
-            times = [TimeCondition("until", time.time) for time in times]
+    if not (dates or times or state_tokens):
+        return None
+    closed_tokens = [
+        token for token in state_tokens if (token.category == "closed") != token.is_negated
+    ]
+    # The query has one state for all its dates, and no form for "closed at 20:00".
+    has_mixed_states = len(closed_tokens) < len(state_tokens) and len(dates) > 1
+    if closed_tokens and (times or has_mixed_states):
+        raise UnresolvableTokenError(closed_tokens[0])
 
+    expects_closed = bool(closed_tokens) and closed_tokens == state_tokens
     accepts_any_date = len(dates) > 1 and _accepts_any_date(tokens)
     if not dates:
         is_habitual = bool(times) and all(time.relation != "at" for time in times)
         accepts_any_date = is_habitual and default_date is None
         dates = _list_dates(now.date(), 7) if accepts_any_date else [default_date or now.date()]
-    return ScheduleCondition(tuple(dates), accepts_any_date, states == {True}, tuple(times))
+    return ScheduleCondition(tuple(dates), accepts_any_date, expects_closed, tuple(times))
 
 
 def _accepts_any_date(tokens: list[Token]) -> bool:

@@ -49,7 +49,7 @@ def read_data_file(relative_path: str) -> dict[str, Any]:
 def create_literal_term(text: str, meaning: Meaning) -> Term:
     """Match text whatever its spacing and punctuation."""
     characters = [character for character in text if character.isalnum()]
-    return Term(_compile_term(r"[\s'.·-]*".join(characters)), (meaning,))
+    return Term(_compile_term(r"\W*".join(characters)), (meaning,))
 
 
 @cache

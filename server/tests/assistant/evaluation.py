@@ -1,6 +1,6 @@
 """Scores the catalog query on labelled questions.
 
-    python -m tests.assistant.evaluation [tests/assistant/questions]
+    python -m tests.assistant.evaluation [tests/assistant/questions/first_set]
 
 A label states conditions, and this module derives the expected libraries from the current catalog:
 
@@ -153,5 +153,6 @@ def print_report(results):
 
 
 if __name__ == "__main__":
-    directory = Path(sys.argv[1]) if len(sys.argv) > 1 else QUESTION_DIRECTORY
-    print_report(evaluate_directory(directory, load_bundled_dataset()))
+    for directory in list(map(Path, sys.argv[1:])) or sorted(QUESTION_DIRECTORY.iterdir()):
+        print(f"# {directory.name}")
+        print_report(evaluate_directory(directory, load_bundled_dataset()))

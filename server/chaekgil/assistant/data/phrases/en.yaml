@@ -1,5 +1,5 @@
 languageName: English
-separators: { list: ', ', all: ' and ', any: ' or ', condition: ', ' }
+separators: { ordinal: ' and ', list: ', ', all: ' and ', any: ' or ', condition: ', ' }
 quote: “{text}”
 weekdays: { 0: Sunday, 1: Monday, 2: Tuesday, 3: Wednesday, 4: Thursday, 5: Friday, 6: Saturday }
 months:
@@ -7,7 +7,10 @@ months:
     10: October, 11: November, 12: December }
 date: '{weekday}, {month} {day}'
 dateWithYear: '{weekday}, {month} {day}, {year}'
-dateRange: { all: 'every day from {first} to {last}', any: 'at least one day from {first} to {last}' }
+dateRange:
+  all: each day from {first} to {last}
+  any: at least one day between {first} and {last}
+  weekday: at least one weekday between {first} and {last}
 area: '{district}, {region}'
 regions:
   { seoul: Seoul, busan: Busan, daegu: Daegu, incheon: Incheon, gwangju: Gwangju, daejeon: Daejeon, ulsan: Ulsan,
@@ -50,6 +53,7 @@ followUp:
   unfiltered: Here are those {count} again.
 unchecked: I can’t check {phrases}, so this answer doesn’t take it into account.
 refusals:
+  greeting: Happy to help!
   notUnderstood: I can only answer questions about the libraries in this guide.
   unknownLocation: I couldn’t match {phrases} to a region, city or library in this guide.
   unsupportedCondition: I can’t search by {phrases}.

@@ -1,11 +1,11 @@
 languageName: Japanese
-separators: { list: 、, all: と, any: または, condition: ／ }
+separators: { ordinal: ・, list: 、, all: と, any: または, condition: ／ }
 quote: 「{text}」
 weekdays: { 0: 日曜日, 1: 月曜日, 2: 火曜日, 3: 水曜日, 4: 木曜日, 5: 金曜日, 6: 土曜日 }
 months: { 1: 1月, 2: 2月, 3: 3月, 4: 4月, 5: 5月, 6: 6月, 7: 7月, 8: 8月, 9: 9月, 10: 10月, 11: 11月, 12: 12月 }
 date: '{month}{day}日（{weekday}）'
 dateWithYear: '{year}年{month}{day}日（{weekday}）'
-dateRange: { all: '{first}〜{last}の毎日', any: '{first}〜{last}のいずれかの日' }
+dateRange: { all: '{first}〜{last}の毎日', any: '{first}〜{last}のいずれかの日', weekday: '{first}〜{last}のいずれかの平日' }
 area: '{region} {district}'
 regions:
   { seoul: ソウル, busan: 釜山, daegu: 大邱, incheon: 仁川, gwangju: 光州, daejeon: 大田, ulsan: 蔚山, sejong: 世宗,
@@ -29,9 +29,9 @@ conditions:
   amenities: '{amenities}あり'
   excludedAmenities: '{amenities}のある館を除く'
   open: '{dates}に開館'
-  openAtTimes: '{dates}の{times}開館'
+  openAtTimes: '{dates}、{times}開館'
   closed: '{dates}に休館'
-  times: { at: '{time}に', until: '{time}またはそれ以降まで', after: '{time}以降も', before: '{time}より前に' }
+  times: { at: '{time}に', until: '少なくとも{time}まで', after: '{time}以降も', before: '{time}より前に' }
 results:
   one: "図書館が1館見つかりました。\n条件：{conditions}"
   many: "図書館が{count}館見つかりました。\n条件：{conditions}"
@@ -46,6 +46,7 @@ followUp:
   unfiltered: 先ほどの{count}館をもう一度表示します。
 unchecked: '{phrases}は確認できないため、この回答には反映していません。'
 refusals:
+  greeting: いつでもお尋ねください。
   notUnderstood: お答えできるのは、このガイドに掲載している図書館についてのご質問だけです。
   unknownLocation: '{phrases}に該当する地域や図書館は、このガイドでは見つかりませんでした。'
   unsupportedCondition: '{phrases}という条件では探せません。'

@@ -1,11 +1,11 @@
 languageName: Korean
-separators: { list: ', ', all: ', ', any: ' 또는 ', condition: ' · ' }
+separators: { ordinal: ·, list: ', ', all: ', ', any: ' 또는 ', condition: ' · ' }
 quote: ‘{text}’
 weekdays: { 0: 일요일, 1: 월요일, 2: 화요일, 3: 수요일, 4: 목요일, 5: 금요일, 6: 토요일 }
 months: { 1: 1월, 2: 2월, 3: 3월, 4: 4월, 5: 5월, 6: 6월, 7: 7월, 8: 8월, 9: 9월, 10: 10월, 11: 11월, 12: 12월 }
 date: '{month} {day}일 {weekday}'
 dateWithYear: '{year}년 {month} {day}일 {weekday}'
-dateRange: { all: '{first}부터 {last}까지 매일', any: '{first}부터 {last}까지 하루 이상' }
+dateRange: { all: '{first}부터 {last}까지 매일', any: '{first}부터 {last}까지 하루 이상', weekday: '{first}부터 {last}까지의 평일 중 하루 이상' }
 area: '{region} {district}'
 regions:
   { seoul: 서울, busan: 부산, daegu: 대구, incheon: 인천, gwangju: 광주, daejeon: 대전, ulsan: 울산, sejong: 세종,
@@ -31,7 +31,7 @@ conditions:
   open: '{dates} 운영'
   openAtTimes: '{dates} {times} 운영'
   closed: '{dates} 휴관'
-  times: { at: '{time}에', until: '{time} 또는 더 늦게까지', after: '{time} 이후', before: '{time} 이전' }
+  times: { at: '{time}에', until: '적어도 {time}까지', after: '{time} 이후', before: '{time} 이전' }
 results:
   one: "도서관 한 곳을 찾았어요.\n조건: {conditions}"
   many: "도서관 {count}곳을 찾았어요.\n조건: {conditions}"
@@ -46,6 +46,7 @@ followUp:
   unfiltered: 앞의 {count}곳을 다시 보여 드려요.
 unchecked: '{phrases} 부분은 확인할 수 없어서 답변에 반영하지 못했어요.'
 refusals:
+  greeting: 언제든 물어보세요!
   notUnderstood: 책길에 실린 도서관에 관한 질문에만 답할 수 있어요.
   unknownLocation: '{phrases}에 해당하는 지역이나 도서관을 책길에서 찾지 못했어요.'
   unsupportedCondition: '{phrases} 조건으로는 찾을 수 없어요.'

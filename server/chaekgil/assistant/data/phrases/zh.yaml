@@ -1,11 +1,11 @@
 languageName: Simplified Chinese
-separators: { list: 、, all: 和, any: 或, condition: ， }
+separators: { ordinal: 、, list: 、, all: 和, any: 或, condition: ， }
 quote: “{text}”
 weekdays: { 0: 周日, 1: 周一, 2: 周二, 3: 周三, 4: 周四, 5: 周五, 6: 周六 }
 months: { 1: 1月, 2: 2月, 3: 3月, 4: 4月, 5: 5月, 6: 6月, 7: 7月, 8: 8月, 9: 9月, 10: 10月, 11: 11月, 12: 12月 }
 date: '{month}{day}日（{weekday}）'
 dateWithYear: '{year}年{month}{day}日（{weekday}）'
-dateRange: { all: '{first}至{last}每天', any: '{first}至{last}至少一天' }
+dateRange: { all: '{first}至{last}每天', any: '{first}至{last}至少一天', weekday: '{first}至{last}至少一个工作日' }
 area: '{region}{district}'
 regions:
   { seoul: 首尔, busan: 釜山, daegu: 大邱, incheon: 仁川, gwangju: 光州, daejeon: 大田, ulsan: 蔚山, sejong: 世宗,
@@ -46,6 +46,7 @@ followUp:
   unfiltered: 这是刚才的{count}家。
 unchecked: 我无法确认{phrases}，因此这个回答没有考虑这一点。
 refusals:
+  greeting: 随时可以问我！
   notUnderstood: 我只能回答有关本指南所收录图书馆的问题。
   unknownLocation: 本指南中没有找到与{phrases}对应的地区或图书馆。
   unsupportedCondition: 我无法按{phrases}查找。
