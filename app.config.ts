@@ -1,12 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishStrings from './assets/locales/en.json';
+
 const APP_ID = 'app.chaekgil';
 const LIGHT_BACKGROUND = '#F6EFE4';
 const DARK_BACKGROUND = '#141210';
 
-const apiUrl = process.env.API_URL;
+const apiUrl = process.env.API_URL || undefined;
+const contactEmail = process.env.CONTACT_EMAIL || undefined;
 /** Shared course links live on the API's host, so that host opens the app. */
 const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).host : undefined;
+
+if (process.env.NODE_ENV === 'production' && !(linkHost && contactEmail)) {
+  throw new Error('A release build needs API_URL (an https URL) and CONTACT_EMAIL.');
+}
 
 const config: ExpoConfig = {
   name: 'Chaekgil',
@@ -17,14 +24,27 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: {
+    ko: './assets/locales/ko.json',
+    en: './assets/locales/en.json',
+    ja: './assets/locales/ja.json',
+    zh: './assets/locales/zh.json',
+  },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     infoPlist: {},
   },
   android: {
     package: APP_ID,
+    // Expo's template and modules declare these, but the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
@@ -42,6 +62,17 @@ const config: ExpoConfig = {
       : [],
   },
   plugins: [
+    'expo-mail-composer',
+    ['expo-localization', { allowDynamicLocaleChangesAndroid: true }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishStrings.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -54,7 +85,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
     './plugins/withMapTiles',
   ],
-  extra: { apiUrl },
+  extra: { apiUrl, contactEmail },
 };
 
 export default config;

@@ -26,7 +26,7 @@ const NAMESPACES = [
   'settings',
 ] as const;
 
-interface StateContext {
+export interface StateContext {
   page: Page;
   fakeServer: FakeServer;
   language: Language;

@@ -21,12 +21,17 @@ export function findChromium(): string {
 }
 
 export function getWebServers(): PlaywrightTestConfig['webServer'] {
-  const appServer = { command: 'npm run preview:static', url: APP_URL, timeout: 900_000 };
+  const appServer = {
+    command: 'npm run build:preview && expo serve dev --port 8101',
+    env: { EXPO_OFFLINE: '1' },
+    url: APP_URL,
+    timeout: 900_000,
+  };
   const apiServer = {
-    command: 'tsx e2e/support/startApi.ts',
+    command: 'poetry -C server run python -m tests.serve_acceptance_api 8100',
     url: `${API_URL}/health`,
     timeout: 180_000,
-    gracefulShutdown: { signal: 'SIGTERM' as const, timeout: 10_000 },
+    gracefulShutdown: { signal: 'SIGINT' as const, timeout: 10_000 },
   };
   return [
     ...(process.env.E2E_APP_URL ? [] : [appServer]),

@@ -44,7 +44,7 @@ export interface MailAdapter {
     recipient: string;
     subject: string;
     body: string;
-  }) => Promise<'sent' | 'cancelled' | 'unavailable'>;
+  }) => Promise<'sent' | 'unconfirmed' | 'unavailable'>;
 }
 
 export interface NetworkAdapter {

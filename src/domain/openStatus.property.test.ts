@@ -1,5 +1,5 @@
 import dataset from '@assets/data/dataset.json';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseReference } from '../../dev/reference/openingHoursReference';
 import { addDays } from './koreanTime';

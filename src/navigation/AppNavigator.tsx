@@ -9,6 +9,7 @@ import { BooksScreen } from '@/features/books/BooksScreen';
 import { CoursesScreen } from '@/features/courses/CoursesScreen';
 import { LibraryDetailScreen } from '@/features/library/LibraryDetailScreen';
 import { MapScreen } from '@/features/map/MapScreen';
+import { SettingsPageScreen } from '@/features/settings/SettingsPage';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { useTheme } from '@/themes';
 
@@ -53,6 +54,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+          <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

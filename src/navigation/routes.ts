@@ -18,6 +18,7 @@ export type RootParamList = {
   LibraryDetail: { libraryId: string; date?: IsoDate };
   CourseEditor: { courseId: string };
   SharedCourse: { shareId: string };
+  SettingsPage: { page: 'contact' | 'credits' };
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import * as MailComposer from 'expo-mail-composer';
+import { Platform } from 'react-native';
 
 import type { MailAdapter } from '../types';
 
@@ -8,6 +9,7 @@ export const mail: MailAdapter = {
       return 'unavailable';
     }
     const { status } = await MailComposer.composeAsync({ recipients: [recipient], subject, body });
-    return status === MailComposer.MailComposerStatus.SENT ? 'sent' : 'cancelled';
+    // Android reports `sent` even when the user leaves without sending.
+    return Platform.OS === 'ios' && status === 'sent' ? 'sent' : 'unconfirmed';
   },
 };

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import { addQuestion, useChatStore } from '@/stores/chatStore';
+import { useContactDraftStore } from '@/stores/contactDraftStore';
+import { createDataset } from '@/testing/factories';
+import { stubApi } from '@/testing/fakeApi';
+import { renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-clipboard');
+
+async function openSettings(options?: Parameters<typeof renderApp>[0]) {
+  const result = await renderApp(options);
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await screen.findByText('Display');
+  return result;
+}
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function sendContactMessage(message: string, result: 'sent' | 'unconfirmed' | 'unavailable') {
+  const compose = jest.fn(async () => result);
+  await openSettings({ adapters: { mail: { compose } } });
+  await pressButton('Contact us');
+  fireEvent.changeText(screen.getByLabelText('Message'), message);
+  await pressButton('Continue in Mail');
+  return compose;
+}
+
+test('choosing a language applies it at once', async () => {
+  await openSettings();
+  await pressButton(/Language/);
+  fireEvent.press(await screen.findByRole('radio', { name: '한국어' }));
+  expect(screen.getByRole('tab', { name: '설정' })).toBeOnTheScreen();
+});
+
+test('choosing a theme applies it to the system interface', async () => {
+  const { adapters } = await openSettings();
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  expect(adapters.systemUi.applyTheme).toHaveBeenLastCalledWith('dark', '#141210');
+});
+
+test('refreshing shows the downloaded version', async () => {
+  await openSettings({ dataset: { version: 9_000_000 } });
+  stubApi({
+    'GET /data/version': { body: { version: 9_000_002 } },
+    'GET /data/libraries': { body: createDataset({ version: 9_000_002 }) },
+  });
+  await pressButton(/Library data 900\.0/);
+  expect(await screen.findByText('Library data 900.2')).toBeOnTheScreen();
+});
+
+test('a failed refresh says so', async () => {
+  await openSettings();
+  stubApi({});
+  await pressButton(/Library data/);
+  expect(await screen.findByText(/Couldn’t check for updates/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Clear all', 0],
+  ['Cancel', 1],
+])('answering %s to Clear chat leaves %d messages', async (answer, messageCount) => {
+  await openSettings();
+  act(() => void addQuestion('Hello'));
+  await pressButton(/Clear chat/);
+  await pressButton(answer);
+  expect(useChatStore.getState().messages).toHaveLength(messageCount);
+});
+
+test('Clear courses is disabled when there are none', async () => {
+  await openSettings();
+  expect(screen.getByRole('button', { name: /Clear courses/ })).toBeDisabled();
+});
+
+test('the contact form opens the mail composer with the message', async () => {
+  const compose = await sendContactMessage('Closed at five', 'sent');
+  expect(compose).toHaveBeenCalledWith(
+    expect.objectContaining({
+      subject: 'Wrong information',
+      body: expect.stringMatching(/^Closed at five\n/),
+    }),
+  );
+});
+
+test('the contact form refuses a blank message', async () => {
+  await sendContactMessage('  ', 'sent');
+  expect(screen.getByText('Write a message first.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['sent', ''],
+  ['unconfirmed', 'Closed at five'],
+] as const)('after the composer reports %s, the draft is "%s"', async (result, expected) => {
+  await sendContactMessage('Closed at five', result);
+  expect(useContactDraftStore.getState().message).toBe(expected);
+});
+
+test('without a mail account, the message can be copied', async () => {
+  await sendContactMessage('Closed at five', 'unavailable');
+  await pressButton('Copy message');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^Closed at five/));
+});
+
+test('a credit opens its source', async () => {
+  const { adapters } = await openSettings();
+  await pressButton('Credits and licences');
+  fireEvent.press(screen.getByRole('link', { name: /OpenStreetMap contributors/ }));
+  expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
+});

@@ -1,0 +1,38 @@
+import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
+import * as Clipboard from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet, type SheetProps } from '@/components/Sheet';
+import { showToast } from '@/stores/toastStore';
+
+interface MailFallbackSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+  recipient: string;
+  body: string;
+}
+
+export function MailFallbackSheet({
+  recipient,
+  body,
+  ...sheetProps
+}: MailFallbackSheetProps): ReactElement {
+  const { t } = useTranslation('settings', { keyPrefix: 'contact.fallback' });
+
+  async function copyText(text: string): Promise<void> {
+    await Clipboard.setStringAsync(text);
+    showToast({ message: t('copied') });
+  }
+
+  return (
+    <Sheet title={t('title')} {...sheetProps}>
+      <AppText color="textMuted">{t('message')}</AppText>
+      <AppText variant="lead" selectable>
+        {recipient}
+      </AppText>
+      <Button icon={Copy01Icon} label={t('copyMessage')} onPress={() => copyText(body)} />
+      <Button variant="secondary" label={t('copyAddress')} onPress={() => copyText(recipient)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,114 @@
+import type { en } from '@/i18n/locales/en';
+
+type CreditStrings = (typeof en)['settings']['credits'];
+
+export interface Credit {
+  /** A dataset's or a project's own name, which is not translated. */
+  name: string;
+  publisher?: keyof CreditStrings['publishers'];
+  licence?: string;
+  url: string;
+}
+
+const PUBLIC_DATA_URL = 'https://www.data.go.kr';
+const SEOUL_DATA_URL = 'https://data.seoul.go.kr';
+
+const DATA4LIBRARY: Credit = {
+  name: '도서관 정보나루',
+  publisher: 'nationalLibrary',
+  url: 'https://www.data4library.kr',
+};
+
+const TOUR_API: Credit = {
+  name: 'TourAPI',
+  publisher: 'tourismOrganization',
+  url: 'https://api.visitkorea.or.kr',
+};
+
+function creditRepository(name: string, repository: string, licence = 'MIT'): Credit {
+  return { name, licence, url: `https://github.com/${repository}` };
+}
+
+export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit[] }[] = [
+  {
+    id: 'libraries',
+    credits: [
+      { name: '전국도서관표준데이터', publisher: 'publicDataPortal', url: PUBLIC_DATA_URL },
+      DATA4LIBRARY,
+      TOUR_API,
+      { name: '공공도서관 현황정보, 문화공간 정보', publisher: 'seoul', url: SEOUL_DATA_URL },
+    ],
+  },
+  {
+    id: 'outings',
+    credits: [
+      { name: '문화행사 정보', publisher: 'seoul', url: SEOUL_DATA_URL },
+      { name: '부산광역시 문화포털', publisher: 'busan', url: PUBLIC_DATA_URL },
+      { name: '공연·전시 정보', publisher: 'culturePortal', url: 'https://www.culture.go.kr' },
+      {
+        name: '전국공연행사정보, 전국박물관미술관정보 표준데이터',
+        publisher: 'publicDataPortal',
+        url: PUBLIC_DATA_URL,
+      },
+      TOUR_API,
+    ],
+  },
+  { id: 'books', credits: [DATA4LIBRARY] },
+  {
+    id: 'map',
+    credits: [
+      {
+        name: '© OpenStreetMap contributors',
+        licence: 'ODbL 1.0',
+        url: 'https://www.openstreetmap.org/copyright',
+      },
+      { name: '© OpenMapTiles', url: 'https://openmaptiles.org' },
+      {
+        name: '행정구역 경계 (2018, 2026)',
+        publisher: 'statistics',
+        licence: 'KOGL Type 1',
+        url: 'https://sgis.kostat.go.kr',
+      },
+      creditRepository('vuski/admdongkor', 'vuski/admdongkor', 'CC BY 4.0'),
+      { name: '역 위치와 이름', publisher: 'railOperators', url: PUBLIC_DATA_URL },
+      {
+        name: '도시철도 역사, 버스 정류장과 노선',
+        publisher: 'publicDataPortal',
+        url: PUBLIC_DATA_URL,
+      },
+      { name: '버스 정류소와 노선', publisher: 'seoul', url: SEOUL_DATA_URL },
+    ],
+  },
+  {
+    id: 'fonts',
+    credits: [
+      creditRepository('Gowun Batang', 'yangheeryu/Gowun-Batang', 'SIL OFL 1.1'),
+      creditRepository('Lora', 'cyrealtype/Lora-Cyrillic', 'SIL OFL 1.1'),
+      creditRepository('Pretendard', 'orioncactus/pretendard', 'SIL OFL 1.1'),
+      { name: 'Hugeicons', licence: 'MIT', url: 'https://hugeicons.com' },
+    ],
+  },
+  {
+    id: 'software',
+    credits: [
+      creditRepository('React Native', 'facebook/react-native'),
+      creditRepository('Expo', 'expo/expo'),
+      creditRepository('React Navigation', 'react-navigation/react-navigation'),
+      creditRepository('Reanimated', 'software-mansion/react-native-reanimated'),
+      creditRepository('Gesture Handler', 'software-mansion/react-native-gesture-handler'),
+      creditRepository('react-native-svg', 'software-mansion/react-native-svg'),
+      creditRepository('react-native-maps', 'react-native-maps/react-native-maps'),
+      creditRepository('react-native-mmkv', 'mrousavy/react-native-mmkv'),
+      creditRepository('react-native-sortables', 'MatiPl01/react-native-sortables'),
+      creditRepository('react-native-view-shot', 'gre/react-native-view-shot'),
+      creditRepository('Bottom Sheet', 'gorhom/react-native-bottom-sheet'),
+      creditRepository('NetInfo', 'react-native-netinfo/react-native-netinfo'),
+      creditRepository('TanStack Query', 'TanStack/query'),
+      creditRepository('Zustand', 'pmndrs/zustand'),
+      creditRepository('i18next', 'i18next/i18next'),
+      creditRepository('Axios', 'axios/axios'),
+      creditRepository('Valibot', 'open-circle/valibot'),
+      creditRepository('es-hangul', 'toss/es-hangul'),
+    ],
+  },
+];

@@ -1,0 +1,55 @@
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/context';
+import { useContactDraftStore } from '@/stores/contactDraftStore';
+import { useDataset } from '@/stores/datasetStore';
+import { showToast } from '@/stores/toastStore';
+
+interface ContactForm {
+  recipient: string;
+  /** The message followed by the app and dataset versions. */
+  body: string;
+  isMessageMissing: boolean;
+  isFallbackVisible: boolean;
+  closeFallback: () => void;
+  sendMessage: () => Promise<void>;
+}
+
+export function useContactForm(): ContactForm {
+  const { t } = useTranslation('settings');
+  const { mail } = useAdapters();
+  const { version } = useDataset();
+  const { topic, message } = useContactDraftStore();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isFallbackVisible, setIsFallbackVisible] = useState(false);
+
+  const recipient: string = Constants.expoConfig?.extra?.contactEmail ?? '';
+  const appVersion = t('about.version', { version: Constants.expoConfig?.version });
+  const body = `${message.trim()}\n\n${appVersion} (${version})`;
+  const isEmpty = message.trim() === '';
+
+  async function sendMessage(): Promise<void> {
+    setHasSubmitted(isEmpty);
+    if (isEmpty) {
+      return;
+    }
+    const subject = t(`contact.topics.${topic}`);
+    const result = await mail.compose({ recipient, subject, body }).catch(() => 'unavailable');
+    setIsFallbackVisible(result === 'unavailable');
+    if (result === 'sent') {
+      useContactDraftStore.setState({ message: '' });
+      showToast({ message: t('contact.sent') });
+    }
+  }
+
+  return {
+    recipient,
+    body,
+    isMessageMissing: hasSubmitted && isEmpty,
+    isFallbackVisible,
+    closeFallback: () => setIsFallbackVisible(false),
+    sendMessage,
+  };
+}
