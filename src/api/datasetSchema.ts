@@ -92,6 +92,7 @@ const librarySchema = v.object({
     'tourApi',
     'libraryWebsite',
     'localGovernment',
+    'webReport',
   ]),
   hoursSourceDate: v.optional(isoDateSchema),
   parking: v.nullable(v.picklist(['none', 'free', 'paid'])),

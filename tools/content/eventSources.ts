@@ -46,7 +46,7 @@ function parseEvent(row: SourceRow): CulturalEvent[] {
 
 /** The cities' own listings come first, since the first of several duplicates is kept. */
 export function loadEvents(sourceDirectory: string): CulturalEvent[] {
-  const readFile = <Content>(fileName: string) =>
+  const readFile = <Content>(fileName: string): Content =>
     readJson<Content>(path.join(sourceDirectory, 'events', fileName));
   const seoul = readFile<{ live: SourceRow[] }>('seoul_cultural_events_2026-12.json');
   const busan = readFile<{ rows: SourceRow[] }>('busan_cultural_events_2026-12.json');

@@ -49,7 +49,7 @@ function isSameEvent(first: CulturalEvent, second: CulturalEvent): boolean {
 
 /** Keeps the first listing, with the earliest end date and the optional fields of the others. */
 function mergeListings(listings: CulturalEvent[]): CulturalEvent {
-  const findValue = (field: 'price' | 'url' | 'poster_url') =>
+  const findValue = (field: 'price' | 'url' | 'poster_url'): string | undefined =>
     listings.find((listing) => listing[field])?.[field];
   return {
     ...listings[0],

@@ -41,7 +41,7 @@ function createMuseum(row: SourceRow): OutingPlace {
 
 /** The more reliable sources come first, since the first of several duplicates is kept. */
 export function loadPlaces(sourceDirectory: string): OutingPlace[] {
-  const readRows = (fileName: string) =>
+  const readRows = (fileName: string): SourceRow[] =>
     readJson<SourceRow[]>(path.join(sourceDirectory, fileName));
   const museumFilePath = path.join(sourceDirectory, 'places/national_museum_standard_2026-10.csv');
   return [

@@ -82,6 +82,7 @@ class HoursSource(StrEnum):
     TOUR_API = "tourApi"
     LIBRARY_WEBSITE = "libraryWebsite"
     LOCAL_GOVERNMENT = "localGovernment"
+    WEB_REPORT = "webReport"
 
 
 class Audience(StrEnum):
