@@ -1,6 +1,6 @@
 /** Exports the iOS and Android release bundles and inspects them. */
 import assert from 'node:assert/strict';
-import { execSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { before, test } from 'node:test';
 
@@ -39,3 +39,11 @@ for (const platform of ['ios', 'android']) {
     );
   });
 }
+
+test('a release bundle is refused without an https API_URL', () => {
+  const { stderr } = spawnSync('npx', ['expo', 'export', '--output-dir', 'output/refused'], {
+    env: { ...RELEASE_ENVIRONMENT, API_URL: 'http://localhost:8000' },
+    encoding: 'utf8',
+  });
+  assert.match(stderr, /A release build needs API_URL/);
+});
