@@ -93,7 +93,15 @@ export function buildCourse(
   };
 }
 
-export function getReusableShareId({ shareId, sharedAt }: Course, now: Date): string | undefined {
-  const isRecent = sharedAt && now.getTime() - Date.parse(sharedAt) < SHARE_REUSE_MILLISECONDS;
-  return isRecent ? shareId : undefined;
+/** Returns the saved course's link if it is recent and shows exactly `content`. */
+export function getReusableShareId(
+  savedCourse: Course | undefined,
+  content: CourseContent,
+  now: Date,
+): string | undefined {
+  if (!savedCourse?.sharedAt || !hasSameContent(savedCourse, content)) {
+    return undefined;
+  }
+  const ageMilliseconds = now.getTime() - Date.parse(savedCourse.sharedAt);
+  return ageMilliseconds < SHARE_REUSE_MILLISECONDS ? savedCourse.shareId : undefined;
 }

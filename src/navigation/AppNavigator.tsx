@@ -6,7 +6,10 @@ import { type ReactElement, useMemo } from 'react';
 
 import { AssistantScreen } from '@/features/assistant/AssistantScreen';
 import { BooksScreen } from '@/features/books/BooksScreen';
+import { CourseEditorScreen } from '@/features/courses/CourseEditorScreen';
 import { CoursesScreen } from '@/features/courses/CoursesScreen';
+import { useShareLinks } from '@/features/courses/hooks/useShareLinks';
+import { SharedCourseScreen } from '@/features/courses/SharedCourseScreen';
 import { LibraryDetailScreen } from '@/features/library/LibraryDetailScreen';
 import { MapScreen } from '@/features/map/MapScreen';
 import { SettingsPageScreen } from '@/features/settings/SettingsPage';
@@ -24,6 +27,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 function Tabs(): ReactElement {
+  useShareLinks();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />
@@ -54,6 +58,12 @@ export function AppNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+          <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
+          <Stack.Screen
+            name="SharedCourse"
+            component={SharedCourseScreen}
+            getId={({ params }) => params.shareId}
+          />
           <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>

@@ -1,0 +1,90 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getErrorKind } from '@/api/client';
+import { BackButton } from '@/components/BackButton';
+import { RequestErrorView } from '@/components/RequestErrorView';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { StateView } from '@/components/StateView';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useSharedCourse } from '@/queries/useSharedCourse';
+import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/themes';
+
+import { SharedCourseView } from './components/SharedCourseView';
+import { useCourseActions } from './hooks/useCourseActions';
+import { useShowSavedCourse } from './hooks/useShowSavedCourse';
+
+function CourseSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={220} radius={radii.sheet} />
+      <SkeletonBlock width="65%" height={28} />
+      <SkeletonBlock width="45%" height={14} />
+      <SkeletonBlock height={70} radius={radii.card} />
+      <SkeletonBlock height={70} radius={radii.card} />
+      <SkeletonBlock height={70} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+export function SharedCourseScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SharedCourse'>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('courses');
+  const insets = useSafeAreaInsets();
+  const { saveWithToast } = useCourseActions();
+  const showSavedCourse = useShowSavedCourse();
+  const { data: content, error, isError, refetch } = useSharedCourse(route.params.shareId);
+  const isExpired = isError && getErrorKind(error) === 'notFound';
+  // One id for the screen's lifetime, so that a double tap saves one copy.
+  const [copyId] = useState(() => randomUUID());
+
+  if (content && !isExpired) {
+    return (
+      <SharedCourseView
+        content={content}
+        onClose={navigation.goBack}
+        onSaveCopy={() => saveWithToast(copyId, content) && showSavedCourse(copyId)}
+      />
+    );
+  }
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left }]}
+    >
+      <BackButton isFloating style={styles.backButton} onPress={navigation.goBack} />
+      <ScrollView contentContainerStyle={styles.content}>
+        {!isError && <CourseSkeleton />}
+        {isExpired && (
+          <StateView
+            illustration="expired"
+            title={t('shared.expiredTitle')}
+            message={t('shared.expiredMessage')}
+            action={{
+              label: t('list.emptyAction'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+            }}
+            style={styles.state}
+          />
+        )}
+        {isError && !isExpired && (
+          <RequestErrorView error={error} style={styles.state} onRetry={refetch} />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.background, flex: 1 },
+  backButton: { alignSelf: 'flex-start', marginLeft: spacing.lg },
+  content: { alignSelf: 'center', flexGrow: 1, maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
+  skeleton: { gap: spacing.lg, padding: spacing.screen },
+  state: { flexGrow: 1, paddingBottom: 80 },
+}));
