@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
-    infoPlist: {},
+    infoPlist: { LSApplicationQueriesSchemes: ['nmap', 'kakaomap', 'comgooglemaps'] },
   },
   android: {
     package: APP_ID,
@@ -83,6 +83,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    './plugins/withMapAppQueries',
     './plugins/withMapTiles',
   ],
   extra: { apiUrl, contactEmail },
