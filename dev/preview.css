@@ -11,3 +11,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
