@@ -1,0 +1,120 @@
+import SentIcon from '@hugeicons/core-free-icons/SentIcon';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { getQuestionLength, isValidQuestion, MAX_QUESTION_LENGTH } from '@/domain/chat';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  createThemedStyles,
+  getTextStyle,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  useTheme,
+} from '@/themes';
+
+const MAX_INPUT_HEIGHT = 132;
+
+interface ComposerProps {
+  isAnswering: boolean;
+  /** Returns whether the question was accepted. */
+  onSend: (text: string) => boolean;
+}
+
+/** It has no `maxLength`, which would cut pasted text without a word. */
+export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { t } = useTranslation('assistant');
+  const [text, setText] = useState('');
+
+  const length = getQuestionLength(text);
+  const limit = MAX_QUESTION_LENGTH;
+  const isTooLong = length > limit;
+  const canSend = !isAnswering && isValidQuestion(text);
+
+  function sendText(): void {
+    if (onSend(text)) {
+      setText('');
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      {isTooLong && (
+        <AppText role="alert" variant="captionStrong" color="statusClosed" style={styles.error}>
+          {t('composer.tooLong', { limit })}
+        </AppText>
+      )}
+      <View style={[styles.field, isTooLong && styles.invalidField]}>
+        <TextInput
+          aria-label={t('composer.label')}
+          placeholder={t('composer.label')}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.primary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          multiline
+          enterKeyHint="send"
+          submitBehavior="submit"
+          value={text}
+          style={[getTextStyle('body', text || t('composer.label')), styles.input]}
+          onChangeText={setText}
+          onSubmitEditing={sendText}
+        />
+        {length > 0 && (
+          <AppText
+            aria-label={t('composer.counter', { length, limit })}
+            variant="small"
+            color={isTooLong ? 'statusClosed' : 'textMuted'}
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.counter}
+          >
+            {`${length}/${limit}`}
+          </AppText>
+        )}
+        <IconButton
+          icon={SentIcon}
+          label={t('composer.send')}
+          color={canSend ? 'onPrimary' : 'primary'}
+          disabled={!canSend}
+          style={[styles.sendButton, canSend && styles.enabledSendButton]}
+          onPress={sendText}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  error: { paddingHorizontal: spacing.xs },
+  field: {
+    alignItems: 'flex-end',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  invalidField: { borderColor: colors.statusClosed },
+  input: {
+    color: colors.text,
+    flex: 1,
+    maxHeight: MAX_INPUT_HEIGHT,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingBottom: 11,
+    paddingHorizontal: 0,
+    paddingTop: 11,
+  },
+  counter: { marginBottom: 14 },
+  sendButton: { borderRadius: radii.sheet - spacing.xs },
+  enabledSendButton: { backgroundColor: colors.primary },
+}));

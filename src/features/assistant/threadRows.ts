@@ -1,0 +1,75 @@
+import type { ChatMessage } from '@/domain/chat';
+import { type Coordinate, sortByDistance } from '@/domain/geo';
+import type { IsoDate } from '@/domain/koreanTime';
+import type { Library } from '@/domain/library';
+
+const COLLAPSED_CARD_COUNT = 5;
+
+/** An answer is several rows, so that the list can virtualize one with a hundred cards. */
+export type ThreadRow = { key: string } & (
+  | { type: 'question'; message: ChatMessage; hasFailed: boolean }
+  | { type: 'typing' }
+  | { type: 'answer'; text: string }
+  | { type: 'card'; library: Library; distanceMeters: number; date?: IsoDate }
+  | { type: 'toggle'; answerId: string; libraryCount: number; isExpanded: boolean }
+);
+
+interface ThreadState {
+  messages: ChatMessage[];
+  pendingQuestionId: string | undefined;
+  expandedAnswerIds: string[];
+  libraries: Library[];
+  origin: Coordinate;
+}
+
+/** Returns the answer's libraries that are still in the catalog, nearest first. */
+export function sortAnswerLibraries(
+  answer: ChatMessage,
+  libraries: Library[],
+  origin: Coordinate,
+): { item: Library; distanceMeters: number }[] {
+  const libraryIds = new Set(answer.libraryIds);
+  return sortByDistance(
+    libraries.filter(({ id }) => libraryIds.has(id)),
+    origin,
+  );
+}
+
+function buildQuestionRows(message: ChatMessage, state: ThreadState): ThreadRow[] {
+  const isPending = message.id === state.pendingQuestionId;
+  // A stored "sending" status without a request in flight means that a restart interrupted it.
+  const hasFailed = message.status !== 'done' && !isPending;
+  const row: ThreadRow = { key: message.id, type: 'question', message, hasFailed };
+  return isPending ? [row, { key: `${message.id}/typing`, type: 'typing' }] : [row];
+}
+
+function buildAnswerRows(answer: ChatMessage, state: ThreadState): ThreadRow[] {
+  const entries = sortAnswerLibraries(answer, state.libraries, state.origin);
+  const isExpanded = state.expandedAnswerIds.includes(answer.id);
+  const rows: ThreadRow[] = [{ key: answer.id, type: 'answer', text: answer.text }];
+
+  for (const { item, distanceMeters } of entries.slice(
+    0,
+    isExpanded ? undefined : COLLAPSED_CARD_COUNT,
+  )) {
+    const key = `${answer.id}/${item.id}`;
+    rows.push({ key, type: 'card', library: item, distanceMeters, date: answer.targetDate });
+  }
+  if (entries.length > COLLAPSED_CARD_COUNT) {
+    rows.push({
+      // A new key keeps the list from following this row to the end of the expanded cards.
+      key: `${answer.id}/${isExpanded ? 'collapse' : 'expand'}`,
+      type: 'toggle',
+      answerId: answer.id,
+      libraryCount: entries.length,
+      isExpanded,
+    });
+  }
+  return rows;
+}
+
+export function buildThreadRows(state: ThreadState): ThreadRow[] {
+  return state.messages.flatMap((message) =>
+    message.role === 'user' ? buildQuestionRows(message, state) : buildAnswerRows(message, state),
+  );
+}
