@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { CameraSettledEvent, MapViewProps } from '@/adapters/map';
 
 /** A map for Jest: it draws no tiles, lists every marker and settles each move at once. */
-export function FakeMapView(props: MapViewProps): ReactElement {
+export function FakeMapView({ ref, ...props }: MapViewProps): ReactElement {
   const [camera, setCamera] = useState(props.initialCamera);
 
   function settleCamera(event: CameraSettledEvent): void {
@@ -12,7 +12,7 @@ export function FakeMapView(props: MapViewProps): ReactElement {
     props.onCameraSettled(event);
   }
 
-  useImperativeHandle(props.ref, () => ({
+  useImperativeHandle(ref, () => ({
     setCamera: (nextCamera) => settleCamera({ camera: nextCamera, isGesture: false }),
   }));
 
@@ -29,8 +29,8 @@ export function FakeMapView(props: MapViewProps): ReactElement {
       {props.markers.map(({ id, accessibilityLabel, onPress, content }) => (
         <Pressable
           key={id}
-          accessibilityRole={onPress ? 'button' : 'image'}
-          accessibilityLabel={accessibilityLabel}
+          role={onPress ? 'button' : 'img'}
+          aria-label={accessibilityLabel}
           aria-hidden={accessibilityLabel === undefined}
           onPress={onPress}
         >

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text } from 'react-native';
+import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { MAP_ATTRIBUTION, MAP_COPYRIGHT_URL } from '@/domain/mapTiles';
 import type { EdgePadding } from '@/domain/mercator';
 import { useOpenWebUrl } from '@/hooks/useOpenWebUrl';
-import { createThemedStyles, getTextStyle, MIN_TOUCH_TARGET, spacing } from '@/themes';
+import { createThemedStyles, getTextStyle, MIN_TOUCH_TARGET, radii, spacing } from '@/themes';
 
-const HEIGHT = 16;
-const MARGIN = 6;
-const HIT_SLOP = (MIN_TOUCH_TARGET - HEIGHT) / 2;
+import { Touchable } from '../Touchable';
 
 type MapAttributionProps = { padding: EdgePadding; sheetTop?: SharedValue<number> };
 
@@ -17,33 +15,30 @@ export function MapAttribution({ padding, sheetTop }: MapAttributionProps): Reac
   const styles = useStyles();
   const openWebUrl = useOpenWebUrl();
   const sheetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: sheetTop ? sheetTop.get() - HEIGHT - MARGIN : 0 }],
+    transform: [{ translateY: sheetTop ? sheetTop.get() - MIN_TOUCH_TARGET : 0 }],
   }));
-  const position = sheetTop ? { top: 0 } : { bottom: padding.bottom + MARGIN };
+  const position = sheetTop ? { top: 0 } : { bottom: padding.bottom };
   return (
     <Animated.View
       style={[styles.container, { left: padding.left + spacing.sm }, position, sheetStyle]}
     >
-      <Pressable
-        accessibilityRole="link"
-        hitSlop={HIT_SLOP}
-        onPress={() => openWebUrl(MAP_COPYRIGHT_URL)}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-      >
-        <Text
-          allowFontScaling={false}
-          style={[getTextStyle('small', MAP_ATTRIBUTION), styles.text]}
-        >
-          {MAP_ATTRIBUTION}
-        </Text>
-      </Pressable>
+      <Touchable role="link" style={styles.link} onPress={() => openWebUrl(MAP_COPYRIGHT_URL)}>
+        <View style={styles.pill}>
+          <Text
+            maxFontSizeMultiplier={1}
+            style={[getTextStyle('small', MAP_ATTRIBUTION), styles.text]}
+          >
+            {MAP_ATTRIBUTION}
+          </Text>
+        </View>
+      </Touchable>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { position: 'absolute' },
-  link: { paddingHorizontal: 6, borderRadius: HEIGHT / 2, backgroundColor: `${colors.surface}D9` },
-  pressed: { backgroundColor: colors.surfaceMuted },
-  text: { color: colors.textMuted, fontSize: 10, lineHeight: HEIGHT },
+  link: { justifyContent: 'flex-end', paddingBottom: 6 },
+  pill: { paddingHorizontal: 6, borderRadius: radii.pill, backgroundColor: `${colors.surface}D9` },
+  text: { color: colors.textMuted, fontSize: 10 },
 }));

@@ -22,7 +22,10 @@ export function NumberBadge(props: {
     <View style={styles.centered}>
       {props.hasHalo && <View style={[styles.halo, styles[props.tone]]} />}
       <View style={[styles.badge, styles[props.tone]]}>
-        <Text allowFontScaling={false} style={[getTextStyle('bodyStrong', text), styles.badgeText]}>
+        <Text
+          maxFontSizeMultiplier={1}
+          style={[getTextStyle('bodyStrong', text), styles.badgeText]}
+        >
           {text}
         </Text>
       </View>
@@ -48,7 +51,7 @@ export function TextPill({ text, isStrong }: { text: string; isStrong: boolean }
     <View style={styles.centered}>
       <View style={styles.pill}>
         <Text
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           numberOfLines={1}
           style={[getTextStyle(isStrong ? 'smallStrong' : 'small', text), styles.pillText]}
         >
