@@ -18,7 +18,7 @@ export const MAP_BOUNDS: Bounds = { south: 32, west: 124, north: 39, east: 132.2
 /** The colors that the tiles and the views behind them share. */
 export const MAP_BACKGROUNDS = {
   light: { land: '#EEE5D4', water: '#B5D0D2' },
-  dark: { land: '#221E1A', water: '#16272C' },
+  dark: { land: '#221E1A', water: '#1A2F36' },
 } as const;
 
 /** The `y` of every bundled tile, by zoom and then by `x`. */
