@@ -64,5 +64,5 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '42%', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '47%', paddingHorizontal: spacing.sm },
 });

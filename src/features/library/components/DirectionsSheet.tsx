@@ -1,15 +1,12 @@
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
-import Bus01Icon from '@hugeicons/core-free-icons/Bus01Icon';
-import Car01Icon from '@hugeicons/core-free-icons/Car01Icon';
 import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon';
 import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
-import WalkingIcon from '@hugeicons/core-free-icons/WalkingIcon';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { buildWebUrl, MAP_APPS, TRAVEL_MODES, type TravelMode } from '@/domain/directions';
@@ -18,8 +15,6 @@ import { createThemedStyles, spacing } from '@/themes';
 
 import type { Directions } from '../hooks/useDirections';
 import { useLibraryText } from '../hooks/useLibraryText';
-
-const MODE_ICONS = { transit: Bus01Icon, walk: WalkingIcon, car: Car01Icon };
 
 export function DirectionsSheet({ directions }: { directions: Directions }): ReactElement | null {
   const styles = useStyles();
@@ -37,19 +32,12 @@ export function DirectionsSheet({ directions }: { directions: Directions }): Rea
       <AppText color="textMuted" style={styles.destination}>
         {label}
       </AppText>
-      <View role="radiogroup" aria-label={t('directions.modeLabel')} style={styles.modes}>
-        {TRAVEL_MODES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            icon={MODE_ICONS[option]}
-            label={t(`directions.modes.${option}`)}
-            isSelected={option === mode}
-            style={styles.mode}
-            onPress={() => setPickedMode(option)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={t('directions.modeLabel')}
+        segments={TRAVEL_MODES.map((value) => ({ value, label: t(`directions.modes.${value}`) }))}
+        value={mode}
+        onChange={setPickedMode}
+      />
       <View>
         {MAP_APPS.map((app) => {
           const isInstalled = installedApps.includes(app);
@@ -85,8 +73,6 @@ export function DirectionsSheet({ directions }: { directions: Directions }): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   destination: { marginTop: -spacing.lg },
-  modes: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  mode: { flexGrow: 1 },
   app: {
     alignItems: 'center',
     borderColor: colors.border,

@@ -77,7 +77,7 @@ export const HoursSection = memo(function HoursSection({
   const todayRow = findRowOfDay(library, publicHolidays, today);
 
   return (
-    <Section title={t('hours.title')}>
+    <Section testID="hours" title={t('hours.title')}>
       <View style={styles.table}>
         {groupWeeklyHours(library).map(({ weekdays, hours }) => (
           <HoursRow

@@ -29,12 +29,12 @@ export function PhotoPager({ urls, credit }: PhotoPagerProps): ReactElement {
 
   return (
     <View
+      testID="photo-pager"
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
         <ScrollView
-          testID="photo-pager"
           horizontal
           pagingEnabled
           bounces={false}
