@@ -2,7 +2,7 @@
 
 import random
 from datetime import datetime
-from itertools import product
+from itertools import cycle, product
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -16,7 +16,7 @@ from chaekgil.catalog.enums import Region
 from chaekgil.catalog.schemas import Library
 from chaekgil.clock import get_korean_date
 
-# Each title is one word of the first list and one of the second.
+# A title is one word of each list. The lengths are coprime, so cycling gives 56 distinct titles.
 TITLE_WORDS = {
     AgeGroup.INFANT: (
         "데굴데굴 폭신폭신 살금살금 동글동글 말랑말랑 뒤뚱뒤뚱 보글보글 꾸벅꾸벅",
@@ -54,8 +54,9 @@ UNCHECKED_POSITIONS = (5, *range(45, MAX_RANKED_BOOKS))
 
 def build_sample_entries(region: Region, age_group: AgeGroup) -> list[RankingEntry]:
     generator = random.Random(f"{region} {age_group}")
-    titles = [" ".join(words) for words in product(*map(str.split, TITLE_WORDS[age_group]))]
-    generator.shuffle(titles)
+    word_lists = [words.split() for words in TITLE_WORDS[age_group]]
+    word_cycles = [cycle(generator.sample(words, len(words))) for words in word_lists]
+    titles = [" ".join(map(next, word_cycles)) for _ in range(MAX_RANKED_BOOKS)]
     list_number = list(product(Region, AgeGroup)).index((region, age_group))
 
     entries: list[RankingEntry] = []

@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { AssistantScreen } from '@/features/assistant/AssistantScreen';
+import { BookDetailScreen } from '@/features/books/BookDetailScreen';
 import { BooksScreen } from '@/features/books/BooksScreen';
 import { CourseEditorScreen } from '@/features/courses/CourseEditorScreen';
 import { CoursesScreen } from '@/features/courses/CoursesScreen';
@@ -64,6 +65,7 @@ export function AppNavigator(): ReactElement {
             component={SharedCourseScreen}
             getId={({ params }) => params.shareId}
           />
+          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
           <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>

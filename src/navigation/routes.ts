@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BookSelection } from '@/domain/books';
 import type { IsoDate } from '@/domain/koreanTime';
 
 export type TabParamList = {
@@ -18,6 +19,7 @@ export type RootParamList = {
   LibraryDetail: { libraryId: string; date?: IsoDate };
   CourseEditor: { courseId: string };
   SharedCourse: { shareId: string };
+  BookDetail: BookSelection;
   SettingsPage: { page: 'contact' | 'credits' };
 };
 

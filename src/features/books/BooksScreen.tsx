@@ -1,3 +1,62 @@
-export function BooksScreen(): null {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TwoPane } from '@/components/TwoPane';
+import { LibraryDetail } from '@/features/library/LibraryDetail';
+import { useBackAction } from '@/hooks/useBackAction';
+import { setBookRegion } from '@/stores/bookFilterStore';
+
+import { BookDetail } from './BookDetail';
+import { RankingList } from './components/RankingList';
+import { RegionSheet } from './components/RegionSheet';
+import { useBooksScreen } from './hooks/useBooksScreen';
+
+export function BooksScreen(): ReactElement {
+  const { t } = useTranslation('books');
+  const screen = useBooksScreen();
+  const { selection, libraryId, setLibraryId } = screen;
+  const closeLibrary = (): void => setLibraryId(null);
+  useBackAction(useIsFocused() && selection !== null && libraryId !== null, closeLibrary);
+
+  function renderDetail(): ReactNode {
+    if (!selection) {
+      return null;
+    }
+    return libraryId === null ? (
+      <BookDetail
+        key={selection.book.isbn}
+        selection={selection}
+        onOpenLibrary={setLibraryId}
+        onClose={screen.closeBook}
+      />
+    ) : (
+      <LibraryDetail libraryId={libraryId} isPushed onClose={closeLibrary} />
+    );
+  }
+
+  return (
+    <TwoPane
+      detail={renderDetail()}
+      emptyDetail={{
+        illustration: 'books',
+        title: t('emptyDetail.title'),
+        message: t('emptyDetail.message'),
+      }}
+    >
+      <RankingList
+        filter={screen.filter}
+        rankingQuery={screen.rankingQuery}
+        selectedIsbn={selection?.book.isbn}
+        onPressBook={screen.openBook}
+        onChooseRegion={() => screen.setIsRegionSheetVisible(true)}
+      />
+      <RegionSheet
+        isVisible={screen.isRegionSheetVisible}
+        selectedRegion={screen.filter.region}
+        onSelect={setBookRegion}
+        onClose={() => screen.setIsRegionSheetVisible(false)}
+      />
+    </TwoPane>
+  );
 }

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import type { BookFilter, BookRanking, BookSelection, PopularBook } from '@/domain/books';
+import { usePaneLayout } from '@/hooks/useLayout';
+import { useDetailPane } from '@/navigation/useDetailPane';
+import { useBookRanking } from '@/queries/useBookRanking';
+import { useBookFilter } from '@/stores/bookFilterStore';
+
+export interface BooksScreenState {
+  filter: BookFilter;
+  rankingQuery: UseQueryResult<BookRanking>;
+  selection: BookSelection | null;
+  openBook: (book: PopularBook) => void;
+  closeBook: () => void;
+  /** The library that covers the book in the right pane. */
+  libraryId: string | null;
+  setLibraryId: (libraryId: string | null) => void;
+  isRegionSheetVisible: boolean;
+  setIsRegionSheetVisible: (isVisible: boolean) => void;
+}
+
+export function useBooksScreen(): BooksScreenState {
+  const navigation = useNavigation();
+  const { isWide } = usePaneLayout();
+  const filter = useBookFilter();
+  const rankingQuery = useBookRanking(filter);
+  const source = rankingQuery.data?.source;
+  const { selection, openDetail, closeDetail } = useDetailPane('BookDetail');
+  const [libraryId, setLibraryId] = useState<string | null>(null);
+  const [isRegionSheetVisible, setIsRegionSheetVisible] = useState(false);
+
+  const openBook = useCallback(
+    (book: PopularBook) => {
+      setLibraryId(null);
+      openDetail({ ...filter, book, source });
+    },
+    [filter, openDetail, source],
+  );
+
+  // When the device folds, useDetailPane pushes the book, and its library goes on top.
+  const pushLibrary = useEffectEvent(() => {
+    const topRoute = navigation.getParent()?.getState()?.routes.at(-1);
+    if (!isWide && libraryId !== null && topRoute?.name === 'BookDetail') {
+      navigation.navigate('LibraryDetail', { libraryId });
+      setLibraryId(null);
+    }
+  });
+  useEffect(() => pushLibrary(), [isWide]);
+
+  return {
+    filter,
+    rankingQuery,
+    selection,
+    openBook,
+    closeBook: closeDetail,
+    libraryId,
+    setLibraryId,
+    isRegionSheetVisible,
+    setIsRegionSheetVisible,
+  };
+}
