@@ -17,11 +17,16 @@ export function MapAttribution({ padding, sheetTop }: MapAttributionProps): Reac
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop ? sheetTop.get() - MIN_TOUCH_TARGET : 0 }],
   }));
-  const position = sheetTop ? { top: 0 } : { bottom: padding.bottom };
+  // The platform's own logo is in the bottom left corner, and must stay visible there.
+  const isOnBottomEdge = !sheetTop && padding.bottom === 0;
+  const position = {
+    ...(sheetTop ? { top: 0 } : { bottom: padding.bottom }),
+    ...(isOnBottomEdge
+      ? { right: padding.right + spacing.sm }
+      : { left: padding.left + spacing.sm }),
+  };
   return (
-    <Animated.View
-      style={[styles.container, { left: padding.left + spacing.sm }, position, sheetStyle]}
-    >
+    <Animated.View style={[styles.container, position, sheetStyle]}>
       <Touchable role="link" style={styles.link} onPress={() => openWebUrl(MAP_COPYRIGHT_URL)}>
         <View style={styles.pill}>
           <Text
