@@ -42,7 +42,7 @@ function sortTiesByDistance(
   origin: Coordinate,
 ): SearchResult[] {
   const results = [...tiersByResult.keys()];
-  const isTie = (first: SearchResult, second: SearchResult) =>
+  const isTie = (first: SearchResult, second: SearchResult): boolean =>
     first.type === second.type &&
     (first.type === 'library' || first.name.ko === second.name.ko) &&
     tiersByResult.get(first) === tiersByResult.get(second);

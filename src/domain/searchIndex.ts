@@ -69,7 +69,8 @@ function createPlaceTable({ places, sortedKeyReferences }: Gazetteer, group: Key
   const references = sortedKeyReferences[group];
   const keys = new Array<string | undefined>(references.length);
   const getKeysOfPlace = memoize((placeIndex: number) => getPlaceKeys(places[placeIndex], group));
-  const getEntryIndex = (position: number) => Math.floor(references[position] / MAX_KEYS_PER_PLACE);
+  const getEntryIndex = (position: number): number =>
+    Math.floor(references[position] / MAX_KEYS_PER_PLACE);
   return {
     size: references.length,
     getEntryIndex,
@@ -113,7 +114,7 @@ export function buildSearchIndex(gazetteer: Gazetteer, libraries: readonly Libra
   const { places } = gazetteer;
   const getKindKeys = memoize(listKindKeys);
   const getSegmentKey = memoize(toSearchKey);
-  const buildLibraryTable = (listKeys: (library: Library) => string[]) =>
+  const buildLibraryTable = (listKeys: (library: Library) => string[]): KeyTable =>
     buildKeyTable(libraries.map(listKeys), places.length);
   const getResult: SearchIndex['getResult'] = memoize((entryIndex: number) =>
     entryIndex < places.length

@@ -36,7 +36,11 @@ function findTownCenter(name: string, members: Division[], sources: AreaSources)
 }
 
 /** Returns the most frequent spelling in the addresses of the area's sights. */
-function findKatakanaName(name: string, members: Division[], sources: AreaSources) {
+function findKatakanaName(
+  name: string,
+  members: Division[],
+  sources: AreaSources,
+): string | undefined {
   const spellings = members
     .flatMap((division) => sources.sightsByDivision.get(division) ?? [])
     .flatMap(({ municipalityNames }) => municipalityNames)

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Coordinate } from '../../src/domain/geo';
 import { loadStations } from '../sources/stations';
 import { createAreas, type AreaSources } from './areas';
-import { findDivision, loadDivisions } from './divisions';
+import { type Division, findDivision, loadDivisions } from './divisions';
 import { encodeGazetteer } from './encodeGazetteer';
 import { loadMapLabels } from './mapLabels';
 import { createNeighborhoods } from './neighborhoods';
@@ -16,7 +16,8 @@ const OUTPUT_PATH = path.join(__dirname, '../../assets/data/gazetteer.json');
 
 async function buildGazetteer(sourceDirectory: string): Promise<void> {
   const divisions = await loadDivisions(sourceDirectory);
-  const locate = (coordinate: Coordinate) => findDivision(divisions, coordinate);
+  const locate = (coordinate: Coordinate): Division | undefined =>
+    findDivision(divisions, coordinate);
   const sources: AreaSources = {
     divisions,
     labelsByDivision: groupBy(loadMapLabels(sourceDirectory), locate),

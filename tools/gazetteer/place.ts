@@ -17,7 +17,7 @@ export function getMeanCoordinate<Item extends Coordinate>(
   items: Item[],
   getWeight: (item: Item) => number = () => 1,
 ): Coordinate {
-  const sumWeighted = (getValue: (item: Item) => number) =>
+  const sumWeighted = (getValue: (item: Item) => number): number =>
     items.reduce((sum, item) => sum + getValue(item) * getWeight(item), 0);
   const totalWeight = sumWeighted(() => 1);
   return {

@@ -43,7 +43,7 @@ const MERGE_DISTANCE_METERS = 600;
 const LINE_ORDER = Object.keys(RAIL_LINES);
 
 /** Replacements for wrong rows, by `name:line`; read from the national bus stop file. */
-const CORRECTED_COORDINATES: Record<string, Coordinate> = {
+const CORRECTED_COORDINATES: Partial<Record<string, Coordinate>> = {
   '양원:경의중앙선': { lat: 37.6063, lng: 127.1074 },
   '이촌:4호선': { lat: 37.5219, lng: 126.9733 },
 };

@@ -1,3 +1,109 @@
-export function MapScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { TwoPane } from '@/components/TwoPane';
+import { LibraryDetail } from '@/features/library/LibraryDetail';
+import { spacing } from '@/themes';
+
+import { FilterChips } from './components/FilterChips';
+import { LibraryMap } from './components/LibraryMap';
+import { LocationBanner } from './components/LocationBanner';
+import { MapActions } from './components/MapActions';
+import { MapSearch } from './components/MapSearch';
+import { NearbySheet } from './components/NearbySheet';
+import { SHEET_INDEXES } from './hooks/useMapLayout';
+import { useMapScreen } from './hooks/useMapScreen';
+
+export function MapScreen(): ReactElement {
+  const { t } = useTranslation('map');
+  const { layout, nearby, viewport, sheetRef, selectedLibraryId, ...screen } = useMapScreen();
+  const { mapRef } = viewport;
+  const sheetTop = useSharedValue(layout.halfSheetTop);
+  const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const coveredHeight = layout.snapPoints[Math.min(sheetIndex, SHEET_INDEXES.half)];
+
+  return (
+    <TwoPane
+      detail={
+        selectedLibraryId && (
+          <LibraryDetail
+            key={selectedLibraryId}
+            libraryId={selectedLibraryId}
+            onClose={screen.closeLibrary}
+          />
+        )
+      }
+      emptyDetail={{
+        illustration: 'library',
+        title: t('emptyDetail.title'),
+        message: t('emptyDetail.message'),
+      }}
+    >
+      <View aria-hidden={isSearchOpen} style={StyleSheet.absoluteFill}>
+        <LibraryMap
+          ref={mapRef}
+          camera={viewport.camera}
+          libraries={nearby.matchingLibraries}
+          padding={{ top: layout.padding.top, bottom: coveredHeight }}
+          searchedName={screen.searchedName}
+          selectedLibraryId={selectedLibraryId}
+          sheetTop={sheetTop}
+          onCameraSettled={viewport.handleCameraSettled}
+          onClusterPress={viewport.exploreAt}
+          onLibraryPress={screen.openLibrary}
+        />
+        <View
+          style={[styles.controls, { top: layout.controlsTop }]}
+          onLayout={layout.handleControlsLayout}
+        >
+          <FilterChips filters={nearby.filters} onToggle={nearby.toggleFilter} />
+          {screen.bannerProblem && (
+            <LocationBanner
+              problem={screen.bannerProblem}
+              onLocate={screen.showDeviceLocation}
+              onOpenSettings={screen.openLocationSettings}
+            />
+          )}
+        </View>
+        <MapActions
+          sheetTop={sheetTop}
+          minSheetTop={layout.halfSheetTop}
+          canSearchArea={viewport.isAwayFromOrigin}
+          isLocating={screen.isLocating}
+          onSearchArea={screen.searchVisibleArea}
+          onLocate={screen.showDeviceLocation}
+        />
+        <NearbySheet
+          sheetRef={sheetRef}
+          sheetTop={sheetTop}
+          snapPoints={layout.snapPoints}
+          isExpanded={sheetIndex === SHEET_INDEXES.expanded}
+          title={screen.listTitle}
+          libraries={nearby.nearestLibraries}
+          selectedLibraryId={selectedLibraryId}
+          onIndexChange={setSheetIndex}
+          onLibraryPress={screen.openLibraryFromList}
+          onClearFilters={nearby.clearFilters}
+        />
+      </View>
+      <MapSearch
+        top={layout.searchTop}
+        isOpen={isSearchOpen}
+        onOpenChange={setIsSearchOpen}
+        onSelect={screen.showSearchResult}
+      />
+    </TwoPane>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    left: spacing.lg,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.lg,
+  },
+});

@@ -1,0 +1,24 @@
+import type { IsoDate } from './koreanTime';
+import type { Library, PublicHoliday } from './library';
+import { getDaySchedule } from './schedule';
+
+export const LIBRARY_FILTERS = ['openToday', 'children', 'parking'] as const;
+export type LibraryFilter = (typeof LIBRARY_FILTERS)[number];
+
+/** Returns the libraries that match all `filters`. Unknown hours or parking never match. */
+export function filterLibraries(
+  libraries: readonly Library[],
+  filters: readonly LibraryFilter[],
+  calendar: { today: IsoDate; publicHolidays: readonly PublicHoliday[] },
+): Library[] {
+  const predicates: Record<LibraryFilter, (library: Library) => boolean> = {
+    openToday: (library) =>
+      getDaySchedule(library, calendar.publicHolidays, calendar.today).state === 'open',
+    children: ({ kindTags, amenities }) =>
+      kindTags.includes('children') ||
+      kindTags.includes('pictureBook') ||
+      amenities.includes('childrenRoom'),
+    parking: ({ parking }) => parking === 'free' || parking === 'paid',
+  };
+  return libraries.filter((library) => filters.every((filter) => predicates[filter](library)));
+}

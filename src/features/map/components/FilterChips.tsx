@@ -1,0 +1,46 @@
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import KidIcon from '@hugeicons/core-free-icons/KidIcon';
+import ParkingAreaSquareIcon from '@hugeicons/core-free-icons/ParkingAreaSquareIcon';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import type { IconGlyph } from '@/components/Icon';
+import { LIBRARY_FILTERS, type LibraryFilter } from '@/domain/libraryFilters';
+import { spacing } from '@/themes';
+
+const FILTER_ICONS: Record<LibraryFilter, IconGlyph> = {
+  openToday: Clock01Icon,
+  children: KidIcon,
+  parking: ParkingAreaSquareIcon,
+};
+
+interface FilterChipsProps {
+  filters: LibraryFilter[];
+  onToggle: (filter: LibraryFilter) => void;
+}
+
+export const FilterChips = memo(function FilterChips({
+  filters,
+  onToggle,
+}: FilterChipsProps): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <View style={styles.row}>
+      {LIBRARY_FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          icon={FILTER_ICONS[filter]}
+          label={t(`filters.${filter}`)}
+          isSelected={filters.includes(filter)}
+          onPress={() => onToggle(filter)}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', pointerEvents: 'box-none' },
+});

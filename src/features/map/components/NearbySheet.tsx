@@ -1,0 +1,166 @@
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
+import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
+import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
+import { memo, type ReactElement, type RefObject, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { LibraryRow } from '@/components/LibraryRow';
+import { Separator } from '@/components/Separator';
+import { SheetBackground, SheetHandle } from '@/components/Sheet';
+import { StateView } from '@/components/StateView';
+import { Touchable } from '@/components/Touchable';
+import { useFloatingBarClearance } from '@/hooks/useLayout';
+import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, spacing } from '@/themes';
+
+import { SHEET_INDEXES } from '../hooks/useMapLayout';
+import type { NearbyLibrary } from '../hooks/useNearbyLibraries';
+import { OutdatedChip } from './OutdatedChip';
+
+interface NearbySheetProps {
+  sheetRef: RefObject<BottomSheet | null>;
+  sheetTop: SharedValue<number>;
+  snapPoints: number[];
+  isExpanded: boolean;
+  title: string;
+  libraries: NearbyLibrary[];
+  selectedLibraryId: string | undefined;
+  onIndexChange: (index: number) => void;
+  onLibraryPress: (libraryId: string) => void;
+  onClearFilters: () => void;
+}
+
+function RowSeparator(): ReactElement {
+  return (
+    <View style={useStyles().separator}>
+      <Separator />
+    </View>
+  );
+}
+
+export const NearbySheet = memo(function NearbySheet({
+  sheetRef,
+  sheetTop,
+  snapPoints,
+  isExpanded,
+  title,
+  libraries,
+  selectedLibraryId,
+  onIndexChange,
+  onLibraryPress,
+  onClearFilters,
+}: NearbySheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('map');
+  const paddingBottom = useFloatingBarClearance();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+
+  // A new origin or filter starts the list over; a dataset refresh or a new day does not.
+  const listIdentity = libraries.map(({ item }) => item.id).join();
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listIdentity]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animatedPosition={sheetTop}
+      animateOnMount={false}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      handleComponent={SheetHandle}
+      index={SHEET_INDEXES.half}
+      snapPoints={snapPoints}
+      onChange={onIndexChange}
+    >
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {libraries.length > 0 && (
+          <Touchable
+            aria-expanded={isExpanded}
+            style={styles.expandButton}
+            onPress={() =>
+              sheetRef.current?.snapToIndex(SHEET_INDEXES[isExpanded ? 'half' : 'expanded'])
+            }
+          >
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
+              {t('list.nearest', { total: libraries.length })}
+            </AppText>
+            <Icon
+              glyph={isExpanded ? ArrowDown01Icon : ArrowUp01Icon}
+              size={16}
+              color="textMuted"
+            />
+          </Touchable>
+        )}
+      </View>
+      <OutdatedChip />
+      <BottomSheetFlatList
+        ref={listRef}
+        testID="nearby-list"
+        data={libraries}
+        extraData={selectedLibraryId}
+        keyExtractor={({ item }: NearbyLibrary) => item.id}
+        renderItem={({ item: { item, distanceMeters } }: { item: NearbyLibrary }) => (
+          <LibraryRow
+            library={item}
+            distanceMeters={distanceMeters}
+            isSelected={item.id === selectedLibraryId}
+            onPress={onLibraryPress}
+          />
+        )}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        contentContainerStyle={{ paddingBottom }}
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <StateView
+            illustration="search"
+            message={t('list.empty')}
+            action={{ label: t('list.clearFilters'), onPress: onClearFilters }}
+            style={styles.empty}
+          />
+        }
+      />
+    </BottomSheet>
+  );
+});
+
+const useStyles = createThemedStyles(({ floatingShadow }) => ({
+  background: { boxShadow: floatingShadow },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  title: { flex: 1 },
+  expandButton: { alignItems: 'center', flexDirection: 'row', gap: 2 },
+  separator: { paddingHorizontal: spacing.screen },
+  empty: { gap: spacing.xs, paddingVertical: 0 },
+}));
