@@ -16,6 +16,9 @@ const CATEGORIES_BY_CONTENT_TYPE: Record<string, OutingPlace['category'] | undef
 /** Certification labels, and the city that tells equal titles apart: [백년가게], 봉은사(서울). */
 const TITLE_TAG = /\[[^\]]*\]|\((?:서울|부산|대구|인천|광주|대전|울산|세종)\)/g;
 
+/** Records whose coordinate contradicts their address: 가진해변 of 죽왕면 is placed in 거진읍. */
+const MISPLACED_IDS = ['tourapi-3099011'];
+
 function createTourPlace(row: SourceRow, category: OutingPlace['category']): OutingPlace {
   return {
     external_id: `tourapi-${row.id}`,
@@ -57,5 +60,5 @@ export function loadPlaces(sourceDirectory: string): OutingPlace[] {
       .filter((row) => row.addrOk && row.kind !== 'course')
       .map((row) => createTourPlace({ ...row, title: row.ko, addr: row.addrKo }, 'attraction')),
     ...readCsv(museumFilePath, 'euc-kr').map(createMuseum),
-  ];
+  ].filter((place) => !MISPLACED_IDS.includes(place.external_id));
 }

@@ -36,6 +36,7 @@
     zh: 儿童阅览室工作日20:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, nursingRoom, exhibitionSpace, terrace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/85/4060285_image2_1.JPG
@@ -46,6 +47,7 @@
     - 도서관 정보나루 2026-12
     - https://www.asiae.co.kr/article/2020110208455177127
     - https://evglory.tistory.com/entry/아이들도-어른들도-좋아할-사상구-부산도서관
+    - https://limitt.tistory.com/87
   updated_at: 2027-01-10
 
 - id: lib-065
@@ -76,8 +78,9 @@
   closing_rules:
     - { type: weekly, weekday: tue }
     - { type: publicHoliday }
-  hours_source: libraryWebsite
+  hours_source: webReport
   hours_source_date: 2022-03-24
+  parking: free
   amenities: [childrenRoom, nursingRoom, cafe, exhibitionSpace, mediaRoom, elevator]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/44/3546344_image2_1.jpg
@@ -89,6 +92,7 @@
     - https://www.kmib.co.kr/article/view_amp.asp?arcid=0924237563
     - http://pnuh.ggad.co.kr/vol_252/sub0210.jsp
     - https://adailylog.com/m/185
+    - https://bluefarmer.tistory.com/15
   updated_at: 2027-01-10
 
 - id: lib-066
@@ -129,6 +133,7 @@
     zh: 另有资料显示工作日开放至20:00，晚间前往请先确认。
   hours_source: nationalStandardData
   hours_source_date: 2025-11-12
+  parking: paid
   amenities: [childrenRoom, performanceHall, mediaRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/52/4111252_image2_1.jpg
@@ -140,6 +145,7 @@
     - 전국도서관표준데이터 2026-10
     - https://mobile.newsis.com/view/NISX20250617_0003215704
     - https://www.busan.go.kr/news/storyreport/view?dataNo=71436&gugun=Prev
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-067
@@ -181,7 +187,7 @@
   amenities: [nursingRoom, accessibleRestroom]
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - https://www.busan.go.kr/news/storyreport/view?curPage=1&dataNo=72393
     - https://kidm.tistory.com/1242
@@ -234,7 +240,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
@@ -286,7 +292,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

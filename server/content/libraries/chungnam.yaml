@@ -121,6 +121,7 @@
     - { type: publicHoliday }
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: free
   amenities: [childrenRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/92/3543292_image2_1.jpg
@@ -131,6 +132,7 @@
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
     - http://m.cinpnews.kr/news/article.html?no=678837
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-097

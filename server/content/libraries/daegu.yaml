@@ -33,7 +33,7 @@
   amenities: [childrenRoom, cafe, exhibitionSpace, musicListening, mediaRoom, garden]
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 도서관 정보나루 2026-12
     - https://www.yeongnam.com/web/view.php?key=20251104025206298
     - https://www.kmib.co.kr/article/view.asp?arcid=1760948099
@@ -86,11 +86,11 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
-    - 전국주차장정보표준데이터
+    - 전국주차장정보표준데이터 2021-06
   updated_at: 2027-01-10
 
 - id: lib-074
@@ -127,8 +127,8 @@
     en: Books are for reading on site only.
     ja: 本は館内閲覧のみです。
     zh: 图书仅限馆内阅览。
-  hours_source: nationalStandardData
-  hours_source_date: 2026-03-01
+  hours_source: webReport
+  hours_source_date: 2024-09-30
   amenities: []
   source: public
   references:
@@ -267,7 +267,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

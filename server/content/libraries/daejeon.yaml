@@ -71,15 +71,14 @@
     en: Confirm collection room hours before visiting. Study rooms stay open until 23:00 and are the only rooms open on public holidays, except New Year's Day, Seollal and Chuseok day.
     ja: 資料室の時間は訪問前にご確認ください。学習室は23:00までで、祝日は学習室のみ開きます（元日・旧正月・秋夕当日を除く）。
     zh: 阅览室开放时间请事先确认。自习室开放至23:00，公休日仅开放自习室（元旦、春节、中秋当天除外）。
-  hours_source: data4library
-  hours_source_date: 2026-12-02
+  hours_source: webReport
   amenities: [wheelchairAccess, elevator, accessibleRestroom, studyRoom, mediaRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/23/3063023_image2_1.JPG
   photo_credit: 한국관광공사
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

@@ -33,8 +33,8 @@
     en: The children’s area closes earlier.
     ja: 子どもスペースは早めに閉まります。
     zh: 儿童区关闭时间较早。
-  hours_source: nationalStandardData
-  hours_source_date: 2024-12-13
+  hours_source: webReport
+  hours_source_date: 2023-06-18
   amenities: [childrenRoom, performanceHall]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/50/4074650_image2_1.jpg
@@ -178,7 +178,7 @@
     ja: 子ども資料室は平日18:00に閉まります。
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: tourApi
-  parking: free
+  parking: paid
   amenities: [childrenRoom, cafe, wheelchairAccess, elevator, accessibleRestroom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/50/3440050_image2_1.jpeg
@@ -190,6 +190,7 @@
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - http://story.bizfor.co.kr/board/board_view.php?board_name=se_report&page=3&view_id=470
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-060

@@ -39,7 +39,7 @@
     en: Open only on the first and third Saturday of the month. Check before visiting on a public holiday.
     ja: 土曜日は第1・第3週のみ開館します。祝日の開館状況は訪問前にご確認ください。
     zh: 周六仅每月第一、第三周开放。公休日是否开放请事先确认。
-  hours_source: libraryWebsite
+  hours_source: webReport
   hours_source_date: 2025-07-18
   parking: free
   amenities: []
@@ -48,7 +48,7 @@
   photo_credit: 한국관광공사
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - https://m-news.korea.com/newsView/20250718687989d346db5
     - https://gyeongbukzine.com/5618

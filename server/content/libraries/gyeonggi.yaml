@@ -274,19 +274,18 @@
     thu: 09:00-22:00
     fri: 09:00-22:00
     sat: 09:00-18:00
-    sun: 09:00-18:00
     holiday: 09:00-18:00
   closing_rules:
     - { type: nthWeekday, weekday: fri, nth: 1 }
     - { type: nthWeekday, weekday: fri, nth: 3 }
     - { type: publicHoliday, kinds: [newYear, seollal, chuseok] }
   hours_note:
-    ko: 어린이자료실은 평일 18:00에 문을 닫습니다.
-    en: The children’s room closes at 18:00 on weekdays.
-    ja: 子ども資料室は平日18:00に閉まります。
-    zh: 儿童阅览室工作日18:00关闭。
-  hours_source: data4library
-  hours_source_date: 2026-12-02
+    ko: 일요일에도 열지만 마감 시간은 전화로 확인해 주세요. 어린이자료실은 평일 18:00에 문을 닫습니다.
+    en: The library opens on Sundays, but call to check the closing time. The children’s room closes at 18:00 on weekdays.
+    ja: 日曜日も開館しますが、閉館時刻は電話でご確認ください。子ども資料室は平日18:00に閉まります。
+    zh: 周日也开馆，闭馆时间请致电确认。儿童阅览室工作日18:00关闭。
+  hours_source: nationalStandardData
+  hours_source_date: 2026-03-11
   parking: paid
   amenities: [childrenRoom, nursingRoom, cafe, elevator, performanceHall, mediaRoom]
   photos:
@@ -535,7 +534,7 @@
     - { type: publicHoliday }
   hours_source: tourApi
   hours_source_date: 2025-05-23
-  parking: free
+  parking: paid
   amenities: [childrenRoom, mediaRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/56/3057856_image2_1.JPG
@@ -547,6 +546,7 @@
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-046
@@ -681,6 +681,7 @@
     zh: 3至10月工作日开放至20:00。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, exhibitionSpace, performanceHall, mediaRoom]
   source: public
   references:
@@ -688,6 +689,7 @@
     - 도서관 정보나루 2026-12
     - https://kyeonggi.com/article/201011090382087
     - https://fiancee.tistory.com/1596
+    - 전국주차장정보표준데이터 2021-06
   updated_at: 2027-01-10
 
 - id: lib-049
@@ -819,6 +821,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, makerSpace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/64/3408764_image2_1.jpg
@@ -830,6 +833,7 @@
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - https://fnnews.com/news/202207070853239121
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-052
@@ -1007,6 +1011,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, cafe, exhibitionSpace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/85/3408785_image2_1.jpg
@@ -1018,4 +1023,5 @@
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - https://m.kyeonggi.com/article/20220412580073
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10

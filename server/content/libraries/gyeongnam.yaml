@@ -33,15 +33,14 @@
     en: The first-floor activity rooms close between 17:30 and 18:00.
     ja: 1階の体験スペースは17:30～18:00に閉まります。
     zh: 一层体验空间于17:30至18:00之间关闭。
-  hours_source: nationalStandardData
-  hours_source_date: 2026-07-01
+  hours_source: webReport
   amenities: [childrenRoom, nursingRoom, cafe, elevator, accessibleRestroom, makerSpace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/19/4091019_image2_1.jpg
   photo_credit: 한국관광공사
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
     - https://happyedu.moe.go.kr/happy/bbs/selectBoardArticleInfo.do?bbsId=BBSMSTR_000000000231&nttId=13652
@@ -257,8 +256,8 @@
     en: Some listings show weekday hours until 22:00; check before an evening visit.
     ja: 平日は22:00まで開館との案内もあります。夜の訪問前にご確認ください。
     zh: 另有资料显示工作日开放至22:00，晚间前往请先确认。
-  hours_source: nationalStandardData
-  hours_source_date: 2026-07-01
+  hours_source: data4library
+  hours_source_date: 2026-12-02
   amenities: [childrenRoom, studyRoom, wheelchairAccess, accessibleRestroom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/34/3077434_image2_1.jpg
@@ -266,7 +265,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

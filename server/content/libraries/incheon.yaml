@@ -172,10 +172,10 @@
     - { type: weekly, weekday: mon }
     - { type: publicHoliday }
   hours_note:
-    ko: 어린이자료실은 평일 18:00에 문을 닫습니다.
-    en: The children’s room closes at 18:00 on weekdays.
-    ja: 子ども資料室は平日18:00に閉まります。
-    zh: 儿童阅览室工作日18:00关闭。
+    ko: 일요일에 쉰다는 안내도 있으니 일요일 방문은 전화로 확인해 주세요. 어린이자료실은 평일 18:00에 문을 닫습니다.
+    en: One listing shows it closed on Sundays, so call before a Sunday visit. The children’s room closes at 18:00 on weekdays.
+    ja: 日曜休館とする案内もあるため、日曜日は電話でご確認ください。子ども資料室は平日18:00に閉まります。
+    zh: 也有资料称周日闭馆，周日前往请先致电确认。儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
   amenities: [childrenRoom, wheelchairAccess, performanceHall, terrace]

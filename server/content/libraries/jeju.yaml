@@ -47,6 +47,7 @@
     zh: 儿童阅览室09:00至18:00开放。12月31日及补休日也闭馆。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: free
   amenities: [childrenRoom, mediaRoom, garden]
   source: public
   references:
@@ -54,6 +55,7 @@
     - 전국도서관표준데이터 2026-10
     - https://childmildwild2.tistory.com/entry/오늘의-제주-한라도서관
     - http://jejuinfo.tistory.com/124
+    - https://chiil.tistory.com/8309132?category=1175894
   updated_at: 2027-01-10
 
 - id: lib-123
@@ -112,7 +114,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
@@ -275,12 +277,14 @@
     zh: 12月31日及补休日也闭馆。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: free
   amenities: [childrenRoom, garden, mediaRoom]
   source: public
   references:
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
     - http://www.jejunews.com/news/articleView.html?idxno=1991793
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-127
@@ -340,7 +344,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

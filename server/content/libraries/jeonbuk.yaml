@@ -32,7 +32,7 @@
     en: Hours come from a visitor's report in 2025; check before an evening visit.
     ja: 開館時間は2025年の訪問記に基づきます。夜の訪問前にご確認ください。
     zh: 开放时间依据2025年的访客记录，晚间前往请先确认。
-  hours_source: localGovernment
+  hours_source: webReport
   parking: none
   amenities: [musicListening]
   photos:
@@ -81,7 +81,7 @@
     en: Books are for reading on site only.
     ja: 本は館内閲覧のみです。
     zh: 图书仅限馆内阅览。
-  hours_source: localGovernment
+  hours_source: webReport
   hours_source_date: 2022-06-28
   amenities: [exhibitionSpace, garden]
   photos:
@@ -139,7 +139,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - https://www.fnnews.com/news/202206021534205146
     - https://malrangis.tistory.com/entry/전주-여행-가볼만한-곳-연화정-도서관-덕진공원
@@ -180,6 +180,7 @@
     ja: 夏季は18:00まで開館します。
     zh: 夏季开放至18:00。
   hours_source: tourApi
+  parking: free
   amenities: []
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/17/3562117_image2_1.jpg
@@ -188,6 +189,7 @@
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
+    - https://174travel.com/전주-가볼만한-곳-학산-숲속-시집-도서관/
   updated_at: 2027-01-10
 
 - id: lib-102
@@ -218,7 +220,7 @@
   closing_rules:
     - { type: weekly, weekday: mon }
     - { type: publicHoliday }
-  hours_source: localGovernment
+  hours_source: webReport
   hours_source_date: 2022-11-08
   amenities: []
   photos:
@@ -274,7 +276,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - https://www.hankyung.com/politics/article/202007227082Y
   updated_at: 2027-01-10
@@ -307,7 +309,7 @@
   closing_rules:
     - { type: weekly, weekday: mon }
     - { type: publicHoliday }
-  hours_source: localGovernment
+  hours_source: webReport
   hours_source_date: 2025-12-03
   amenities: [childrenRoom, cafe, exhibitionSpace]
   photos:
@@ -388,8 +390,7 @@
   closing_rules:
     - { type: weekly, weekday: mon }
     - { type: publicHoliday }
-  hours_source: nationalStandardData
-  hours_source_date: 2025-02-10
+  hours_source: localGovernment
   amenities: [terrace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/87/4065087_image2_1.jpg

@@ -85,7 +85,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
@@ -133,7 +133,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
@@ -174,7 +174,7 @@
     en: The study room opens at 08:00.
     ja: 学習室は08:00から開きます。
     zh: 自习室08:00开放。
-  hours_source: localGovernment
+  hours_source: webReport
   hours_source_date: 2023-11-30
   amenities: [childrenRoom, studyRoom]
   source: public
@@ -224,7 +224,7 @@
   photo_credit: 한국관광공사
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10
@@ -283,7 +283,7 @@
   source: public
   references:
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 도서관 정보나루 2026-12
     - 전국도서관표준데이터 2026-10

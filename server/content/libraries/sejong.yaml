@@ -39,7 +39,7 @@
   amenities: [wheelchairAccess, elevator, accessibleRestroom, childrenRoom, nursingRoom, cafe, mediaRoom]
   source: public
   references:
-    - 한국관광공사 TourAPI 무장애 여행 정보 2026-12
+    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
     - 도서관 정보나루 2026-12
     - http://www.wooritvnews.com/news/articleView.html?idxno=40800
     - https://hwam.tistory.com/71

@@ -20,24 +20,22 @@
   website: https://www.jfac.or.kr/site/main/content/chungwoon01
   hours:
     mon: closed
-    tue: 09:00-19:00
-    wed: 09:00-19:00
-    thu: 09:00-19:00
-    fri: 09:00-19:00
-    sat: 09:00-19:00
-    sun: 09:00-19:00
+    tue: 10:00-19:00
+    wed: 10:00-19:00
+    thu: 10:00-19:00
+    fri: 10:00-19:00
+    sat: 10:00-19:00
+    sun: 10:00-19:00
     holiday: 10:00-19:00
   closing_rules:
     - { type: weekly, weekday: mon }
     - { type: publicHoliday, kinds: [newYear, seollal, chuseok] }
   hours_note:
-    ko: 3~12월 평일에는 21:00까지 엽니다. 야간 운영이 없는 1~2월 저녁에는 전화로 확인해 주세요. 한옥 열람실은 10:00~18:00에 엽니다.
-    en: Open until 21:00 on weekdays from March to December. There is no late opening in January and February, so call before an evening visit. The hanok reading room is open 10:00–18:00.
-    ja: 3～12月の平日は21:00まで開館します。夜間開館のない1～2月の夕方は電話でご確認ください。韓屋閲覧室は10:00～18:00です。
-    zh: 3至12月工作日开放至21:00。1至2月无夜间开放，傍晚前往请先致电确认。韩屋阅览室开放时间为10:00–18:00。
-  hours_source: tourApi
-  hours_source_date: 2025-09-04
-  parking: none
+    ko: 3~12월 평일에는 21:00까지 엽니다. 1~2월 평일 마감 시간은 안내마다 분명하지 않으니 저녁 방문은 전화로 확인해 주세요. 09:00에 연다는 안내도 있으며, 한옥 열람실은 10:00~18:00에 엽니다.
+    en: Open until 21:00 on weekdays from March to December. The weekday closing time in January and February is not confirmed, so call before an evening visit. Some listings give a 09:00 opening. The hanok reading room is open 10:00–18:00.
+    ja: 3～12月の平日は21:00まで開館します。1～2月の平日の閉館時刻は未確認のため、夕方は電話でご確認ください。09:00開館とする案内もあります。韓屋閲覧室は10:00～18:00です。
+    zh: 3至12月工作日开放至21:00。1至2月工作日的闭馆时间尚未确认，傍晚前往请先致电。也有资料称09:00开馆。韩屋阅览室开放时间为10:00–18:00。
+  hours_source: webReport
   amenities: [childrenRoom, cafe, elevator, garden]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/37/3531837_image2_1.jpg
@@ -52,6 +50,7 @@
     - 서울시 문화공간 정보 2026-03
     - http://ojs7.ohmynews.com/NWS_Web/View/at_pg_w.aspx?CNTN_CD=A0002267260&PAGE_CD=C1700
     - https://psyworld.co.kr/1810
+    - https://www.welfarehello.com/community/hometownNews/af042c3e-abf8-49fd-acf6-30ab45ee13e0
   updated_at: 2027-01-10
 
 - id: lib-002
@@ -527,6 +526,7 @@
     ja: 4階の一般資料室は平日22:00、週末18:00までとの案内もあります。遅い時間は電話でご確認ください。
     zh: 另有信息显示4层成人阅览室工作日开放至22:00、周末至18:00，较晚前往请先致电确认。
   hours_source: seoulOpenData
+  parking: paid
   amenities: [childrenRoom, exhibitionSpace]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/56/3431756_image2_1.jpg
@@ -537,6 +537,7 @@
     - 서울시 공공도서관 현황정보 2026-03
     - 한국관광공사 TourAPI 국문 관광정보 2026-12
     - 한국관광공사 TourAPI 무장애 여행정보 2026-12
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-012
@@ -745,6 +746,7 @@
     ja: ウェブサイトで会員登録し、案内デスクで利用証を受け取って入館します。
     zh: 请先在官网注册，再到服务台领取阅览证入馆。
   hours_source: seoulOpenData
+  parking: paid
   amenities: [childrenRoom, exhibitionSpace, mediaRoom, lockers]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/93/3386193_image2_1.JPG
@@ -756,6 +758,7 @@
     - https://brunch.co.kr/@myolivenote/823
     - https://www.ktv.go.kr/content/view?content_id=97386
     - https://blog.kepco.co.kr/473
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-017
@@ -1037,8 +1040,7 @@
     en: The library may close when access to the park is restricted.
     ja: 公園の立ち入りが規制されると臨時休館する場合があります。
     zh: 公园限制出入时可能临时闭馆。
-  hours_source: nationalStandardData
-  hours_source_date: 2026-07-29
+  hours_source: webReport
   amenities: [cafe]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/81/3516281_image2_1.jpg

@@ -81,6 +81,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, mediaRoom]
   source: public
   references:
@@ -88,6 +89,7 @@
     - 전국도서관표준데이터 2026-10
     - https://babymandoo.tistory.com/252
     - https://donga.com/news/Society/article/all/20241107/130385148/2
+    - https://welfarehello.com/community/hometownNews/86036d91-4b18-4780-806b-bc15efc858fc
   updated_at: 2027-01-10
 
 - id: lib-086
@@ -169,6 +171,7 @@
     zh: 儿童阅览室工作日18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
+  parking: paid
   amenities: [childrenRoom, cafe, musicListening, garden, mediaRoom]
   photos:
     - https://tong.visitkorea.or.kr/cms/resource/71/4085271_image2_1.jpg
@@ -180,6 +183,7 @@
     - 전국도서관표준데이터 2026-10
     - https://donga.com/news/Society/article/all/20241107/130385148/2
     - https://welfarehello.com/community/hometownNews/82a6f788-39aa-4531-92c6-6faecd15ad12
+    - 전국주차장정보표준데이터 2026-08
   updated_at: 2027-01-10
 
 - id: lib-088
