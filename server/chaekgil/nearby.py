@@ -4,11 +4,12 @@ import math
 from typing import Annotated, Any
 
 from fastapi import Query
-from sqlalchemy import Double, Index, Select, bindparam, func, select, text
+from sqlalchemy import Double, Index, Select, Text, bindparam, cast, func, select, text
 from sqlalchemy.orm import Mapped
 
 from chaekgil.geo import EARTH_RADIUS_METERS
 from chaekgil.imports.models import ImportedRecord
+from chaekgil.schemas import Schema
 
 MAX_RADIUS_METERS = 5000
 MAX_RESULT_COUNT = 100
@@ -53,6 +54,19 @@ def select_nearby(record_type: type[LocatedRecord]) -> Select[*tuple[Any, ...]]:
         .order_by("distance_meters", record_type.id)
         .limit(MAX_RESULT_COUNT)
     )
+
+
+def select_json_array(query: Select[*tuple[Any, ...]], schema: type[Schema]) -> Select[str]:
+    """Select the rows of query, in their order, as the JSON text of a list of schema.
+
+    PostgreSQL serializes 100 rows in a fraction of the time that Python needs to load, validate
+    and serialize them.
+    """
+    records = query.subquery()
+    columns = [records.c[name].label(field.alias) for name, field in schema.model_fields.items()]
+    items = select(*columns).order_by(records.c.distance_meters, records.c.id).subquery()
+    array = func.json_strip_nulls(func.json_agg(items.table_valued()))
+    return select(func.coalesce(cast(array, Text), "[]"))
 
 
 def get_circle_parameters(lat: float, lng: float, radius_meters: float) -> dict[str, float]:

@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Response
+from fastapi.responses import JSONResponse
 
 from chaekgil.catalog.schemas import Dataset, DatasetVersion
 from chaekgil.catalog.store import DatasetNotPublishedError, get_dataset_snapshot
@@ -14,10 +15,10 @@ router = APIRouter(
 )
 
 
-@router.get("/version")
-def get_dataset_version(session: SessionDependency, response: Response) -> DatasetVersion:
-    response.headers["Cache-Control"] = "no-cache"
-    return DatasetVersion(version=get_dataset_snapshot(session).dataset.version)
+@router.get("/version", response_model=DatasetVersion)
+def get_dataset_version(session: SessionDependency) -> Response:
+    body = DatasetVersion(version=get_dataset_snapshot(session).dataset.version)
+    return JSONResponse(body.model_dump(), headers={"Cache-Control": "no-cache"})
 
 
 @router.get(

@@ -26,6 +26,8 @@ class DatasetSnapshot:
     compressed_payload: bytes
 
 
+_DIGEST_QUERY = select(PublishedDatasetRow.payload_digest)
+
 _cached_snapshot: DatasetSnapshot | None = None
 
 
@@ -50,7 +52,7 @@ def get_dataset_snapshot(session: Session) -> DatasetSnapshot:
     """Every call compares the stored digest, so a publish reaches all workers at once."""
     global _cached_snapshot
 
-    digest = session.scalar(select(PublishedDatasetRow.payload_digest))
+    digest = session.connection().scalar(_DIGEST_QUERY)
     if digest is None:
         raise DatasetNotPublishedError
     snapshot = _cached_snapshot

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import text
 
-from chaekgil.events.router import NEARBY_EVENTS_QUERY
+from chaekgil.events.router import JSON_QUERY
 from chaekgil.geo import EARTH_RADIUS_METERS, get_distance_meters
 from chaekgil.nearby import get_circle_parameters
 from tests.content_files import EVENT_CELLS, write_csv
@@ -134,7 +134,7 @@ def test_query_plan_uses_the_location_index(add_events, session, clock):
     add_events(*create_scattered_rows(3000, 1))
     session.execute(text("ANALYZE events"))
     parameters = get_circle_parameters(*CENTER.values(), 2000) | {"today": clock.now.date()}
-    query = NEARBY_EVENTS_QUERY.compile(session.get_bind())
+    query = JSON_QUERY.compile(session.get_bind())
 
     plan = session.connection().exec_driver_sql(
         f"EXPLAIN {query}", query.construct_params(parameters)
