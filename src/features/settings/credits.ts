@@ -33,7 +33,11 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
   {
     id: 'libraries',
     credits: [
-      { name: '전국도서관표준데이터', publisher: 'publicDataPortal', url: PUBLIC_DATA_URL },
+      {
+        name: '전국도서관, 전국주차장정보 표준데이터',
+        publisher: 'publicDataPortal',
+        url: PUBLIC_DATA_URL,
+      },
       DATA4LIBRARY,
       TOUR_API,
       { name: '공공도서관 현황정보, 문화공간 정보', publisher: 'seoul', url: SEOUL_DATA_URL },
@@ -46,7 +50,7 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
       { name: '부산광역시 문화포털', publisher: 'busan', url: PUBLIC_DATA_URL },
       { name: '공연·전시 정보', publisher: 'culturePortal', url: 'https://www.culture.go.kr' },
       {
-        name: '전국공연행사정보, 전국박물관미술관정보 표준데이터',
+        name: '전국박물관미술관정보표준데이터',
         publisher: 'publicDataPortal',
         url: PUBLIC_DATA_URL,
       },
@@ -64,7 +68,7 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
       },
       { name: '© OpenMapTiles', url: 'https://openmaptiles.org' },
       {
-        name: '행정구역 경계 (2018, 2026)',
+        name: '행정구역 경계 (2026)',
         publisher: 'statistics',
         licence: 'KOGL Type 1',
         url: 'https://sgis.kostat.go.kr',
