@@ -4,10 +4,10 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { MapCanvas, type MapCanvasHandle, type MapMarker } from '@/components/map';
 import { getStopCoordinate, getStopKey, isLibraryStop, type Stop } from '@/domain/course';
-import { positionLegLabels } from '@/domain/courseLabels';
+import { getSeparationZoom, positionLegLabels } from '@/domain/courseMarkers';
 import { getCourseCoordinates, type Leg } from '@/domain/courseLegs';
 import { MAX_ZOOM, STREET_ZOOM } from '@/domain/mapTiles';
-import type { EdgePadding } from '@/domain/mercator';
+import { clampValue, type EdgePadding } from '@/domain/mercator';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { useCourseFormatters } from '../hooks/useCourseFormatters';
@@ -26,10 +26,11 @@ export function CourseMap({ stops, legs, padding, sheetTop }: CourseMapProps): R
   const mapRef = useRef<MapCanvasHandle>(null);
   const [zoom, setZoom] = useState(STREET_ZOOM);
 
+  // Tiles blur above the street zoom, so the map goes closer only to separate the stops.
   const target = useMemo(
     () => ({
       coordinates: getCourseCoordinates(stops, legs),
-      maxZoom: stops.length > 1 ? MAX_ZOOM : STREET_ZOOM,
+      maxZoom: clampValue(getSeparationZoom(stops), STREET_ZOOM, MAX_ZOOM),
     }),
     [stops, legs],
   );

@@ -36,7 +36,7 @@ export function LegRow({ leg }: { leg: Leg }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 34 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 32 },
   line: {
     alignItems: 'center',
     alignSelf: 'stretch',

@@ -20,10 +20,10 @@ import { createThemedStyles, DAMPED_SPRING, MIN_TOUCH_TARGET, radii, spacing } f
 
 import { CourseMap } from './CourseMap';
 
-const HANDLE_HEIGHT = 28;
+const HANDLE_HEIGHT = 24;
 /** Shows the title and the summary line above the action bar. */
 const COLLAPSED_CONTENT_HEIGHT = 120;
-const DEFAULT_HEIGHT_RATIO = 0.62;
+const DEFAULT_HEIGHT_RATIO = 0.66;
 const DEFAULT_INDEX = 1;
 const EXPANDED_INDEX = 2;
 

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     width: MIN_TOUCH_TARGET,
   },
-  gap: { minHeight: spacing.sm },
+  gap: { minHeight: spacing.xs },
   hidden: { opacity: 0 },
 });

@@ -19,6 +19,9 @@ const LABEL_OFFSETS: Point[] = [
   { x: -52, y: -32 },
 ];
 
+/** Leaves room for a label between two markers. */
+const STOP_SEPARATION_POINTS = 90;
+
 type Box = Point & Size;
 
 function areOverlapping(first: Box, second: Box): boolean {
@@ -51,4 +54,14 @@ export function positionLegLabels(
     occupiedBoxes.push(freeBox);
     return [{ leg, coordinate: unprojectPoint(freeBox, zoom) }];
   });
+}
+
+/** Returns the lowest zoom that separates each stop from the next. It is 0 for a single stop. */
+export function getSeparationZoom(stops: readonly Stop[]): number {
+  const points = stops.map((stop) => projectCoordinate(getStopCoordinate(stop), 0));
+  const zooms = points.slice(1).map(({ x, y }, index) => {
+    const distance = Math.hypot(x - points[index].x, y - points[index].y);
+    return Math.log2(STOP_SEPARATION_POINTS / distance);
+  });
+  return Math.max(0, ...zooms);
 }
