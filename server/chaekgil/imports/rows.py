@@ -2,7 +2,7 @@
 
 import hashlib
 from abc import abstractmethod
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 from pathlib import Path
@@ -84,9 +84,12 @@ def hash_identity(*parts: object) -> str:
     return hashlib.sha256(identity.encode()).hexdigest()[:16]
 
 
-def parse_file(path: Path, row_type: type[RowT]) -> ParsedFile[RowT]:
+def parse_file(
+    path: Path, row_type: type[RowT], aliases: Mapping[str, str] | None = None
+) -> ParsedFile[RowT]:
     fields = row_type.model_fields
-    table = read_table(path, [name for name, field in fields.items() if field.is_required()])
+    required_columns = [name for name, field in fields.items() if field.is_required()]
+    table = read_table(path, required_columns, aliases)
     parsed = ParsedFile[RowT]({}, [], [name for name in table.columns if name not in fields])
 
     line_numbers_by_id: dict[str, int] = {}
