@@ -49,7 +49,9 @@ const withIosTiles = (config) =>
       isBuildFile: true,
     });
     // Xcode copies a folder reference with its subdirectories.
-    project.hasFile(filepath).lastKnownFileType = 'folder';
+    const fileReference = project.hasFile(filepath);
+    fileReference.lastKnownFileType = 'folder';
+    delete fileReference.explicitFileType;
     return modConfig;
   });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { createThemedStyles, getTextStyle, radii, spacing } from '@/themes';
+import { createThemedStyles, getTextStyle, radii, spacing, THEMES } from '@/themes';
 
 export const BADGE_SIZE = 44;
 
@@ -86,22 +86,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badgeText: { color: colors.surface, fontSize: 14 },
   dot: {
-    width: 20,
-    height: 20,
+    width: 17,
+    height: 17,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    borderWidth: 3,
-    borderColor: colors.surface,
+    borderWidth: 2.5,
+    borderColor: THEMES.light.colors.surface,
   },
-  dotCenter: { width: 5, height: 5, borderRadius: radii.pill, backgroundColor: colors.surface },
+  dotCenter: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.surface },
   pill: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: `${colors.textMuted}66`,
     backgroundColor: colors.surface,
   },
   pillText: { color: colors.text },
