@@ -1,0 +1,31 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Course } from '@/domain/course';
+import { useDraftStore } from '@/stores/courseStore';
+
+import { renderApp } from './renderApp';
+
+type RenderOptions = Parameters<typeof renderApp>[0];
+
+export function flushTimers() {
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushTimers();
+}
+
+export async function renderCourseList(courses: Course[], options: RenderOptions = {}) {
+  useDraftStore.setState({ drafts: [] });
+  const result = await renderApp({ ...options, storedStates: { courses: { courses } } });
+  fireEvent.press(screen.getByRole('tab', { name: 'Courses' }));
+  await flushTimers();
+  return result;
+}
+
+export async function renderEditor(course: Course, options: RenderOptions = {}) {
+  const result = await renderCourseList([course], options);
+  await pressButton(new RegExp(course.title));
+  return result;
+}
