@@ -1,5 +1,7 @@
 /* A phone breaks Korean lines between words and draws no scrollbar or focus ring on inputs. */
-:lang(ko) {
+:lang(ko),
+[style*='GowunBatang'],
+[style*='Pretendard'] {
   word-break: keep-all;
 }
 
