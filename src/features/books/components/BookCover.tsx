@@ -10,6 +10,8 @@ import { TypesetCover } from './TypesetCover';
 interface BookCoverProps {
   book: PopularBook;
   width: number;
+  /** Puts a short image on the bottom edge instead of in the center. */
+  isOnShelf?: boolean;
 }
 
 export function getCoverHeight(width: number): number {
@@ -18,9 +20,9 @@ export function getCoverHeight(width: number): number {
 
 /**
  * Shows a typeset cover until the image has loaded, and for good if it fails. The image keeps
- * its proportions, because many picture books are wider than tall, and stands on the bottom edge.
+ * its proportions, because many picture books are wider than tall.
  */
-export function BookCover({ book, width }: BookCoverProps): ReactElement {
+export function BookCover({ book, width, isOnShelf = false }: BookCoverProps): ReactElement {
   const [image, setImage] = useState<{ url?: string; aspectRatio: number } | null>(null);
   const loadedImage = image?.url === book.coverUrl ? image : null;
   const height = getCoverHeight(width);
@@ -32,7 +34,7 @@ export function BookCover({ book, width }: BookCoverProps): ReactElement {
     : { width, height };
 
   return (
-    <View aria-hidden style={[styles.box, { width, height }]}>
+    <View aria-hidden style={[styles.box, isOnShelf && styles.shelvedBox, { width, height }]}>
       <View style={[styles.cover, size]}>
         {!loadedImage && <TypesetCover book={book} width={width} />}
         {book.coverUrl !== undefined && (
@@ -52,7 +54,8 @@ export function BookCover({ book, width }: BookCoverProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { alignItems: 'center', justifyContent: 'flex-end' },
+  box: { alignItems: 'center', justifyContent: 'center' },
+  shelvedBox: { justifyContent: 'flex-end' },
   cover: {
     borderBottomLeftRadius: 2,
     borderBottomRightRadius: 6,

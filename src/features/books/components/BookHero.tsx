@@ -22,7 +22,7 @@ export function BookHero({ book, region, ageGroup, source }: BookSelection): Rea
 
   return (
     <View style={styles.hero}>
-      <BookCover book={book} width={COVER_WIDTH} />
+      <BookCover book={book} width={COVER_WIDTH} isOnShelf />
       <ShelfBoard style={styles.board} />
       <AppText variant="captionStrong" color="primary" style={styles.text}>
         {joinParts(

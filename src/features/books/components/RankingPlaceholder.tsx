@@ -34,10 +34,7 @@ export function RankingPlaceholder({
     <StateView
       illustration="books"
       title={t('noRanking.title')}
-      message={t('noRanking.message', {
-        region: t(`common:regions.${filter.region}`),
-        ageGroup: t(`ageGroups.${filter.ageGroup}`),
-      })}
+      message={t('noRanking.message', { region: t(`common:regions.${filter.region}`) })}
       action={{ label: t('region.change'), onPress: onChooseRegion }}
       style={styles.state}
     />

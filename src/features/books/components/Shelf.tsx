@@ -40,7 +40,7 @@ export function Shelf({ books, selectedIsbn, onPress }: ShelfProps): ReactElemen
           ]}
           onPress={() => onPress(book)}
         >
-          <BookCover book={book} width={coverWidth} />
+          <BookCover book={book} width={coverWidth} isOnShelf />
           <View style={styles.caption}>
             <AppText variant="heading" color="primary" {...CAPTION_PROPS}>
               {book.rank}
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   caption: {
     alignItems: 'baseline',
     flexDirection: 'row',
+    flexGrow: 1,
     gap: 5,
     marginBottom: 2,
     marginTop: SHELF_BOARD_HEIGHT + spacing.sm,

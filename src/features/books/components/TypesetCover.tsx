@@ -7,7 +7,8 @@ import type { PopularBook } from '@/domain/books';
 
 import { COVER_FOIL, COVER_INK, COVER_VIEW_BOX, getCoverDesign } from './coverDesigns';
 
-const LONG_TITLE_LENGTH = 14;
+/** More characters than three lines hold at the large size, or a word wider than one line. */
+const LONG_TITLE_PATTERN = /.{15}|[\uac00-\ud7a3]{6}|\w{10}/;
 
 interface TypesetCoverProps {
   book: PopularBook;
@@ -17,7 +18,7 @@ interface TypesetCoverProps {
 /** Fills its parent. The text is part of the picture, so it ignores the system text size. */
 export function TypesetCover({ book, width }: TypesetCoverProps): ReactElement {
   const { clothColor, shadePath, accentPath } = getCoverDesign(book.isbn);
-  const isLongTitle = book.title.length > LONG_TITLE_LENGTH;
+  const isLongTitle = LONG_TITLE_PATTERN.test(book.title);
   const fontSize = width * (isLongTitle ? 0.11 : 0.145);
   const textStyle = { color: COVER_INK, fontSize, lineHeight: fontSize * 1.3 };
 

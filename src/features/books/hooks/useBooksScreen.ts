@@ -44,10 +44,15 @@ export function useBooksScreen(): BooksScreenState {
     const topRoute = navigation.getParent()?.getState()?.routes.at(-1);
     if (!isWide && libraryId !== null && topRoute?.name === 'BookDetail') {
       navigation.navigate('LibraryDetail', { libraryId });
-      setLibraryId(null);
     }
   });
   useEffect(() => pushLibrary(), [isWide]);
+
+  // The stack then owns the library, which must not reappear in the pane after it is closed.
+  useEffect(
+    () => (isWide ? undefined : navigation.addListener('blur', () => setLibraryId(null))),
+    [isWide, navigation],
+  );
 
   return {
     filter,
