@@ -22,7 +22,7 @@ def describe_library(
     public_holidays: list[PublicHoliday],
     phrasebook: Phrasebook,
 ) -> str:
-    """The name, then one line a fact. A question with no topic gets the summary."""
+    """The name, then one bullet a fact. A question with no topic gets the summary."""
     lines: list[str] = []
     if "hours" in topics:
         lines += _describe_hours(library, conditions, public_holidays, phrasebook)
@@ -41,7 +41,9 @@ def describe_library(
     lines += _describe_facilities(library, conditions, phrasebook)
 
     name = phrasebook.localize_text(library.name_i18n)
-    return "\n".join([name, *(lines or [phrasebook.localize_text(library.summary_i18n)])])
+    if not lines:
+        return f"{name}\n{phrasebook.localize_text(library.summary_i18n)}"
+    return "\n• ".join([name, *lines])
 
 
 def _describe_hours(

@@ -182,7 +182,7 @@ def test_returns_no_library_and_lists_its_capabilities_when_it_cannot_answer(ask
     ],
 )
 def test_states_the_asked_fact_about_a_named_library(ask_question, text, expected_fact):
-    _name, fact = ask_question(text)["text"].split("\n", 1)
+    _name, fact = ask_question(text)["text"].replace("• ", "").split("\n", 1)
 
     assert fact == expected_fact
 

@@ -70,6 +70,7 @@ export function AssistantScreen(): ReactElement {
           {isOnline && !isEmpty && !isKeyboardVisible && (
             <PromptChips
               canFollowUp={chat.canFollowUp}
+              lastQuestionText={chat.lastQuestionText}
               isDisabled={chat.isAnswering}
               onAsk={chat.sendQuestion}
             />

@@ -52,17 +52,18 @@ export const AnswerCard = memo(function AnswerCard({
           {localize(library.nameI18n)}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {joinParts(
-            t(`regions.${library.region}`),
-            formatKinds(library),
-            formatDistance(distanceMeters).replace(' ', '\u00a0'),
-          )}
+          {joinParts(t(`regions.${library.region}`), formatKinds(library))}
         </AppText>
-        {date ? (
-          <DayHoursText library={library} date={date} />
-        ) : (
-          <LibraryStatusText library={library} />
-        )}
+        <View style={styles.statusRow}>
+          {date ? (
+            <DayHoursText library={library} date={date} />
+          ) : (
+            <LibraryStatusText library={library} />
+          )}
+          <AppText variant="caption" color="textMuted" isTabular>
+            {formatDistance(distanceMeters)}
+          </AppText>
+        </View>
       </View>
       <Icon glyph={ArrowRight01Icon} size={18} color="textMuted" />
     </Touchable>
@@ -73,4 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   selectedCard: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
   details: { flex: 1, gap: 2 },
+  statusRow: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
 }));

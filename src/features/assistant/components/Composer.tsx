@@ -24,7 +24,7 @@ interface ComposerProps {
   onSend: (text: string) => boolean;
 }
 
-/** It has no `maxLength`, which would cut pasted text without a word. */
+/** It has no `maxLength`, which would truncate pasted text with no error. */
 export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -44,10 +44,29 @@ export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      {isTooLong && (
-        <AppText role="alert" variant="captionStrong" color="statusClosed" style={styles.error}>
-          {t('composer.tooLong', { limit })}
-        </AppText>
+      {length > 0 && (
+        <View style={styles.lengthRow}>
+          {isTooLong && (
+            <AppText
+              role="alert"
+              variant="captionStrong"
+              color="statusClosed"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              style={styles.error}
+            >
+              {t('composer.tooLong', { limit })}
+            </AppText>
+          )}
+          <AppText
+            aria-label={t('composer.counter', { length, limit })}
+            variant="small"
+            color={isTooLong ? 'statusClosed' : 'textMuted'}
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {`${length}/${limit}`}
+          </AppText>
+        </View>
       )}
       <View style={[styles.field, isTooLong && styles.invalidField]}>
         <TextInput
@@ -65,18 +84,6 @@ export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
           onChangeText={setText}
           onSubmitEditing={sendText}
         />
-        {length > 0 && (
-          <AppText
-            aria-label={t('composer.counter', { length, limit })}
-            variant="small"
-            color={isTooLong ? 'statusClosed' : 'textMuted'}
-            isTabular
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.counter}
-          >
-            {`${length}/${limit}`}
-          </AppText>
-        )}
         <IconButton
           icon={SentIcon}
           label={t('composer.send')}
@@ -92,7 +99,14 @@ export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  error: { paddingHorizontal: spacing.xs },
+  lengthRow: {
+    alignItems: 'flex-end',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.sm,
+  },
+  error: { flex: 1 },
   field: {
     alignItems: 'flex-end',
     backgroundColor: colors.surface,
@@ -114,7 +128,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     paddingTop: 11,
   },
-  counter: { marginBottom: 14 },
   sendButton: { borderRadius: radii.sheet - spacing.xs },
   enabledSendButton: { backgroundColor: colors.primary },
 }));

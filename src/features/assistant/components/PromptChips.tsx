@@ -9,26 +9,34 @@ import { FOLLOW_UP_KEYS, PROMPTS } from '../prompts';
 
 interface PromptChipsProps {
   canFollowUp: boolean;
+  /** The last question, which is not suggested again. */
+  lastQuestionText: string | undefined;
   isDisabled: boolean;
   onAsk: (text: string) => void;
 }
 
-export function PromptChips({ canFollowUp, isDisabled, onAsk }: PromptChipsProps): ReactElement {
+export function PromptChips({
+  canFollowUp,
+  lastQuestionText,
+  isDisabled,
+  onAsk,
+}: PromptChipsProps): ReactElement {
   const { t } = useTranslation('assistant');
   const keys = [...(canFollowUp ? FOLLOW_UP_KEYS : []), ...PROMPTS.map(({ key }) => key)];
+  const prompts = keys.map((key) => t(key)).filter((prompt) => prompt !== lastQuestionText);
 
   return (
     <ScrollView
       // Remounting returns the row to its start when the suggestions change.
-      key={keys[0]}
+      key={prompts[0]}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {keys.map((key) => (
-        <Chip key={key} label={t(key)} disabled={isDisabled} onPress={() => onAsk(t(key))} />
+      {prompts.map((prompt) => (
+        <Chip key={prompt} label={prompt} disabled={isDisabled} onPress={() => onAsk(prompt)} />
       ))}
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { askAssistant, type AssistantRequest } from '@/api/assistant';
 import { ApiError } from '@/api/client';
@@ -32,6 +33,7 @@ export interface Chat {
   isAnswering: boolean;
   /** Whether the last answer has several libraries to narrow down. */
   canFollowUp: boolean;
+  lastQuestionText: string | undefined;
   /** Returns false when the question was not added, so that the caller keeps its text. */
   sendQuestion: (text: string) => boolean;
   retryQuestion: (question: ChatMessage) => void;
@@ -76,12 +78,15 @@ export function useChat(): Chat {
 
   async function requestAnswer(question: ChatMessage): Promise<void> {
     try {
-      addAnswer(question.id, await askAssistant(buildRequest(question)));
+      const answer = await askAssistant(buildRequest(question));
+      addAnswer(question.id, answer);
+      AccessibilityInfo.announceForAccessibility(answer.text);
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;
       }
       markQuestionFailed(question.id, getFailureReason(error));
+      AccessibilityInfo.announceForAccessibility(t('failed'));
     }
   }
 
@@ -124,6 +129,7 @@ export function useChat(): Chat {
     anchorKey,
     isAnswering,
     canFollowUp: (messages.at(-1)?.libraryIds.length ?? 0) > 1,
+    lastQuestionText: messages.findLast(({ role }) => role === 'user')?.text,
     sendQuestion,
     retryQuestion: startRequest,
     toggleAnswer,
