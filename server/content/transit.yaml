@@ -81,11 +81,11 @@ lib-014:
   - { name: { ko: 서초고후문 }, mode: bus, routes: [ 서초02, 서초11, 서초13 ], walk_minutes: 6, estimated: true }
   - { name: { ko: 내방역1번출구 }, mode: bus, routes: [ "040", "742", 서초02, 서초07, N64 ], walk_minutes: 7, estimated: true }
 lib-015:
-  - { name: { ko: 문래, en: Mullae, ja: ムンレ, zh: 文来 }, mode: subway, routes: [ 2호선 ], walk_minutes: 5, estimated: true }
-  - { name: { ko: 영등포구청, en: Yeongdeungpo-gu Office, ja: ヨンドゥンポグチョン, zh: 永登浦区厅 }, mode: subway, routes: [ 2호선, 5호선 ], walk_minutes: 10, estimated: true }
-  - { name: { ko: 당산동진로아파트 }, mode: bus, routes: [ "640", "641", "650", "5012", "5616", "5620", "6628", "6629", "6630", "6631", "6637", 6640A, 6640B, N64 ], walk_minutes: 2, estimated: true }
-  - { name: { ko: 진로A }, mode: bus, routes: [ "6008" ], walk_minutes: 3, estimated: true }
-  - { name: { ko: 금호아파트 }, mode: bus, routes: [ "6516", 영등포05 ], walk_minutes: 3, estimated: true }
+  - { name: { ko: 광흥창, en: Gwangheungchang, ja: クァンフンチャン, zh: 广兴仓 }, mode: subway, routes: [ 6호선 ], walk_minutes: 1, estimated: true }
+  - { name: { ko: 서강대, en: Sogang Univ, ja: ソガンデ, zh: 西江大 }, mode: subway, routes: [ 경의중앙선 ], walk_minutes: 9, estimated: true }
+  - { name: { ko: 광흥창역·서강동주민센터 }, mode: bus, routes: [ "163", "753", "5713", "6713", 7013A, 마포11, 마포12 ], walk_minutes: 1, estimated: true }
+  - { name: { ko: 광흥창역 }, mode: bus, routes: [ 7013A, 마포07 ], walk_minutes: 2, estimated: true }
+  - { name: { ko: 서강수협·신수중학교 }, mode: bus, routes: [ 7013A, 7013B, 마포11, 마포12 ], walk_minutes: 4, estimated: true }
 lib-016:
   - { name: { ko: 강남, en: Gangnam, ja: カンナム, zh: 江南 }, mode: subway, routes: [ 2호선, 신분당선 ], walk_minutes: 6, estimated: true }
   - { name: { ko: 역삼, en: Yeoksam, ja: ヨッサム, zh: 驿三 }, mode: subway, routes: [ 2호선 ], walk_minutes: 10, estimated: true }
@@ -146,22 +146,22 @@ lib-025:
   - { name: { ko: 상일동산·롯데캐슬베네루체 }, mode: bus, routes: [ "2312", "3323" ], walk_minutes: 3, estimated: true }
   - { name: { ko: 상일동역8번출구 }, mode: bus, routes: [ "340", "342", "3318", "3321", "3411", "3413", "6300", "8332", N30, N31 ], walk_minutes: 9, estimated: true }
 lib-026:
-  - { name: { ko: 공릉, en: Gongneung, ja: コンヌン, zh: 孔陵 }, mode: subway, routes: [ 7호선 ], walk_minutes: 7, estimated: true }
-  - { name: { ko: 광운대, en: Kwangwoon Univ., ja: 光云大, zh: 光云大 }, mode: subway, routes: [ 1호선, 경춘선 ], walk_minutes: 10, estimated: true }
-  - { name: { ko: 월계미륭아파트 }, mode: bus, routes: [ "1131", "1132", "1135", "1136", "1222", 6100-1 ], walk_minutes: 1, estimated: true }
-  - { name: { ko: 대아아파트 }, mode: bus, routes: [ 노원03 ], walk_minutes: 4, estimated: true }
-  - { name: { ko: 공릉시장 }, mode: bus, routes: [ "105", "146", "1221", "8146", N13, N61 ], walk_minutes: 7, estimated: true }
+  - { name: { ko: 서울, en: Seoul, ja: ソウル, zh: 首尔 }, mode: subway, routes: [ 1호선, 4호선, 경의중앙선, 공항철도, GTX-A, KTX ], walk_minutes: 7, estimated: true }
+  - { name: { ko: 충정로, en: Chungjeongno, ja: チュンジョンノ, zh: 忠正路 }, mode: subway, routes: [ 2호선, 5호선 ], walk_minutes: 11, estimated: true }
+  - { name: { ko: 손기정체육공원 }, mode: bus, routes: [ "173", "261", "463", "604", 용산04, N16 ], walk_minutes: 2, estimated: true }
+  - { name: { ko: 서울역공항철도15번출구 }, mode: bus, routes: [ "262", "503" ], walk_minutes: 2, estimated: true }
+  - { name: { ko: 서울역버스환승센터 }, mode: bus, routes: [ "100", "103", "104", "150", "151", "152", "162", "173", "201", "202", "261", "262", "401", "402", "406", "421", "463", "500", "501", "502", "503", "504", "505", "506", "507", "603", "604", "701", 702A, 702B, "704", "708", "709", "742", 750A, 750B, "752", "1711", "6001", "7011", 7013A, 7013B, "7016", "7017", "7021", "7022", "7024", "9401", 새벽A504, N15, N16, N30, N75 ], walk_minutes: 7, estimated: true }
 lib-027:
   - { name: { ko: 오류동, en: Oryu-dong, ja: オリュドン, zh: 梧柳洞 }, mode: subway, routes: [ 1호선 ], walk_minutes: 23, estimated: true }
   - { name: { ko: 오류중학교 }, mode: bus, routes: [ 구로01, 구로05 ], walk_minutes: 1, estimated: true }
   - { name: { ko: 신정학마을아파트 }, mode: bus, routes: [ "643", "651", "652", "653", "662", "5012", "6515", "6614", N61 ], walk_minutes: 3, estimated: true }
   - { name: { ko: 서부트럭터미널 }, mode: bus, routes: [ "643", "651", "652", "653", "662", "5012", "6014", "6614", N61 ], walk_minutes: 3, estimated: true }
 lib-028:
-  - { name: { ko: 버티고개, en: Beotigogae, ja: ポティゴゲ, zh: 波堤岭 }, mode: subway, routes: [ 6호선 ], walk_minutes: 7, estimated: true }
-  - { name: { ko: 금호, en: Geumho, ja: クムホ, zh: 金湖 }, mode: subway, routes: [ 3호선 ], walk_minutes: 8, estimated: true }
-  - { name: { ko: 옥수파크힐스아파트 }, mode: bus, routes: [ "421", 성동12 ], walk_minutes: 4, estimated: true }
-  - { name: { ko: 극동아파트4동 }, mode: bus, routes: [ 성동09 ], walk_minutes: 4, estimated: true }
-  - { name: { ko: 옥수삼성아파트 }, mode: bus, routes: [ 110A고려대, 110B국민대, "241", "2016", "2233", "4211", "6010", "7212", 성동09, 성동12 ], walk_minutes: 7, estimated: true }
+  - { name: { ko: 양재시민의숲, en: Yangjae Citizen's Forest, ja: ヤンジェ・シミネスプ, zh: 良才市民之林 }, mode: subway, routes: [ 신분당선 ], walk_minutes: 9, estimated: true }
+  - { name: { ko: 양재, en: Yangjae, ja: ヤンジェ, zh: 良才 }, mode: subway, routes: [ 3호선, 신분당선 ], walk_minutes: 20, estimated: true }
+  - { name: { ko: 우성아파트 }, mode: bus, routes: [ "341", "541", "4435", 서초08, 서초18, 서초18-1 ], walk_minutes: 2, estimated: true }
+  - { name: { ko: 매헌시민의숲 }, mode: bus, routes: [ "140", "400", "405", "0411", "421", "440", "441", "452", "470", "741", "4432", "9404", "9408", "9409", 서초20, 8442출근, 8442퇴근 ], walk_minutes: 7, estimated: true }
+  - { name: { ko: 매헌시민의숲·양재꽃시장 }, mode: bus, routes: [ "9711", 서울01출근, 서울01퇴근 ], walk_minutes: 9, estimated: true }
 lib-029:
   - { name: { ko: 솔정마을 }, mode: bus, routes: [], walk_minutes: 10, estimated: true }
   - { name: { ko: 솔정정미소 }, mode: bus, routes: [], walk_minutes: 10, estimated: true }

@@ -20,7 +20,7 @@ function parseDate(text: string): string {
   return text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
 }
 
-function parseUrl(text = ''): string | undefined {
+export function parseUrl(text = ''): string | undefined {
   const url = text.trim().replaceAll('&amp;', '&');
   return isWebUrl(url) && !/\s/.test(url) ? url : undefined;
 }

@@ -665,48 +665,50 @@
 
 - id: lib-015
   name:
-    ko: 영등포 생각공장도서관
-    en: Yeongdeungpo Saenggak Gongjang Library
-    ja: 永登浦センガクコンジャン図書館
+    ko: 마포구립서강도서관
+    en: Mapo Seogang Library
   summary:
-    ko: 주제별로 고른 책과 과학 서가, 어린이 영어 원서를 세 개 층에 담은 당산동의 과학 특화 도서관입니다.
-    en: This science library in Dangsan-dong fills three floors with themed picks, science shelves and children’s books in English.
-    ja: テーマ別の選書、科学の書架、子ども向けの洋書を3フロアに集めた、堂山洞の科学特化図書館です。
-    zh: 堂山洞的科学主题图书馆，三层空间里有主题选书、科学书架和儿童英文原版书。
-  kinds: [science]
-  district: { ko: 영등포구, en: Yeongdeungpo-gu, ja: 永登浦区, zh: 永登浦区 }
+    ko: 광흥창역 바로 앞에서 어린이 만들기 공간 ‘해봄’과 독서 토론회를 만날 수 있는 동네 도서관입니다.
+    en: Right by Gwangheungchang Station, this neighborhood library has a maker space for children and hosts book discussions.
+    ja: 広興倉駅のすぐ前にあり、子どものものづくりスペースや読書会を楽しめるまちの図書館です。
+    zh: 这座社区图书馆就在广兴仓站前，设有儿童创客空间，还举办读书讨论会。
+  kinds: [neighborhood]
+  district: { ko: 마포구, en: Mapo-gu, ja: 麻浦区, zh: 麻浦区 }
   address:
-    ko: 서울특별시 영등포구 문래북로 105, 1~3층
-    en: 1-3F, 105 Mullaebuk-ro, Yeongdeungpo-gu, Seoul
-  lat: 37.520121
-  lng: 126.897196
-  phone: 02-2069-1893
-  website: https://www.ydplib.or.kr/sglib
-  data4library_code: '111530'
+    ko: 서울특별시 마포구 독막로 165, 3~5층
+    en: 3-5F, 165 Dongmak-ro, Mapo-gu, Seoul
+  lat: 37.547735
+  lng: 126.932062
+  phone: 02-3141-7053
+  website: https://mplib.mapo.go.kr/sglib
+  data4library_code: '111086'
   hours:
-    mon: closed
-    tue: 09:00-20:00
-    wed: 09:00-20:00
-    thu: 09:00-20:00
-    fri: 09:00-20:00
-    sat: 09:00-17:00
-    sun: 09:00-17:00
+    mon: 09:00-22:00
+    tue: closed
+    wed: 09:00-22:00
+    thu: 09:00-22:00
+    fri: 09:00-22:00
+    sat: 09:00-20:00
+    sun: 09:00-20:00
   closing_rules:
-    - { type: weekly, weekday: mon }
+    - { type: weekly, weekday: tue }
     - { type: publicHoliday }
+  hours_note:
+    ko: 어린이자료실은 18:00에 문을 닫습니다.
+    en: The children’s room closes at 18:00.
+    ja: 子ども資料室は18:00に閉まります。
+    zh: 儿童阅览室18:00关闭。
   hours_source: data4library
   hours_source_date: 2026-12-02
-  amenities: [childrenRoom]
-  photos:
-    - https://tong.visitkorea.or.kr/cms/resource/07/4055607_image2_1.jpg
-  photo_credit: 한국관광공사
+  amenities: [childrenRoom, mediaRoom, makerSpace]
   source: public
   references:
     - 전국도서관표준데이터 2026-10
     - 도서관 정보나루 2026-12
     - 서울시 공공도서관 현황정보 2026-03
-    - 한국관광공사 TourAPI 일문 관광정보 2026-12
-    - https://hankyung.com/amp/202301301408Y
+    - 서울시 문화공간 정보 2026-03
+    - 서울시 문화행사 정보 2026-12
+    - https://cowblog.tistory.com/3
   updated_at: 2027-01-10
 
 - id: lib-016
@@ -1196,47 +1198,45 @@
 
 - id: lib-026
   name:
-    ko: 한내지혜의숲도서관
-    en: Hannae Forest of Wisdom Library
-    ja: ハンネ知恵の森図書館
+    ko: 청파도서관
+    en: Cheongpa Library
   summary:
-    ko: 중랑천 옆 한내근린공원 안에서 책장이 벽과 기둥을 지나 지붕까지 이어지는 도서관입니다.
-    en: In a park beside Jungnangcheon Stream, the bookshelves of this library run up the walls and pillars into the roof.
-    ja: 中浪川沿いの公園にあり、本棚が壁や柱を伝って屋根まで続く図書館です。
-    zh: 坐落在中浪川畔的公园里，书架沿着墙壁和立柱一直延伸到屋顶。
-  kinds: [landmark, neighborhood]
-  district: { ko: 노원구, en: Nowon-gu, ja: 蘆原区, zh: 芦原区 }
+    ko: 서울역 서쪽 서계동에 자리한 동네 도서관으로, 유아와 초등학생을 위한 체험 수업이 열립니다.
+    en: This neighborhood library in Seogye-dong, just west of Seoul Station, runs hands-on classes for young children.
+    ja: ソウル駅の西側、西界洞にあるまちの図書館で、幼児や小学生向けの体験教室が開かれます。
+    zh: 这座社区图书馆位于首尔站西侧的西界洞，为幼儿和小学生开设体验课。
+  kinds: [neighborhood]
+  district: { ko: 용산구, en: Yongsan-gu, ja: 龍山区, zh: 龙山区 }
   address:
-    ko: 서울특별시 노원구 마들로 86
-    en: 86 Madeul-ro, Nowon-gu, Seoul
-  lat: 37.623576
-  lng: 127.068688
-  phone: 02-979-7420
-  website: https://www.nowonlib.kr
-  data4library_code: '141619'
+    ko: 서울특별시 용산구 청파로93길 27, 1층
+    en: 1F, 27 Cheongpa-ro 93-gil, Yongsan-gu, Seoul
+  lat: 37.553925
+  lng: 126.967605
+  phone: 02-714-3931
+  website: https://www.yslibrary.or.kr/cheongpa/index.do
+  data4library_code: '111120'
   hours:
-    mon: 09:00-18:00
-    tue: 09:00-18:00
-    wed: 09:00-18:00
-    thu: 09:00-18:00
-    fri: 09:00-18:00
+    mon: closed
+    tue: 09:00-21:00
+    wed: 09:00-21:00
+    thu: 09:00-21:00
+    fri: 09:00-21:00
     sat: 09:00-17:00
-    sun: closed
+    sun: 09:00-17:00
   closing_rules:
-    - { type: weekly, weekday: sun }
+    - { type: weekly, weekday: mon }
     - { type: publicHoliday }
-  hours_source: nationalStandardData
-  hours_source_date: 2026-04-08
-  amenities: [cafe]
-  photos:
-    - https://tong.visitkorea.or.kr/cms/resource/65/3363265_image2_1.jpg
-  photo_credit: 한국관광공사
+  hours_source: data4library
+  hours_source_date: 2026-12-02
+  amenities: []
   source: public
   references:
     - 전국도서관표준데이터 2026-10
     - 도서관 정보나루 2026-12
-    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
-    - 한국관광공사 TourAPI 일문 관광정보 2026-12
+    - 서울시 공공도서관 현황정보 2026-03
+    - 서울시 문화공간 정보 2026-03
+    - Seoul library programs 2026-12
+    - http://www.newscj.com/news/articleView.html?idxno=400765
   updated_at: 2027-01-10
 
 - id: lib-027
@@ -1287,47 +1287,44 @@
 
 - id: lib-028
   name:
-    ko: 매봉산숲속도서관
-    en: Maebongsan Forest Library
-    ja: 城東区立メボンサン森の図書館
+    ko: 양재도서관
+    en: Yangjae Library
   summary:
-    ko: 매봉산 입구의 숲속에서 책을 읽고, 야경으로 이름난 팔각정까지 걸어 오를 수 있습니다.
-    en: Read among the trees at the foot of Maebongsan, then walk up to a pavilion known for its night view.
-    ja: メボン山の入り口の森で本を読み、夜景で知られる八角亭まで歩いて登れます。
-    zh: 在山脚下的林间读书，再步行登上以夜景闻名的八角亭。
-  kinds: [forest]
-  district: { ko: 성동구, en: Seongdong-gu, ja: 城東区, zh: 城东区 }
+    ko: 통유리 창가와 테라스에서 양재천과 매헌시민의숲을 내려다보며 책을 읽는 도서관입니다.
+    en: Read by the glass walls or out on a terrace, looking over Yangjaecheon Stream and Maeheon Citizens’ Forest.
+    ja: ガラス張りの窓辺やテラスから、良才川と梅軒市民の森を眺めながら読書できる図書館です。
+    zh: 坐在落地窗边或露台上，一边读书，一边眺望良才川和梅轩市民森林。
+  kinds: [landmark, forest]
+  district: { ko: 서초구, en: Seocho-gu, ja: 瑞草区, zh: 瑞草区 }
   address:
-    ko: 서울특별시 성동구 매봉길 49-29
-    en: 49-29 Maebong-gil, Seongdong-gu, Seoul
-  lat: 37.545907
-  lng: 127.010812
-  phone: 02-2204-6485
-  website: https://www.sdlib.or.kr/fore
-  data4library_code: '111499'
+    ko: 서울특별시 서초구 양재천로 33
+    en: 33 Yangjaecheon-ro, Seocho-gu, Seoul
+  lat: 37.473679
+  lng: 127.033572
+  phone: 02-3486-4050
+  website: https://yangjae.seocholib.or.kr
+  data4library_code: '111493'
   hours:
-    mon: closed
-    tue: 10:00-20:00
-    wed: 10:00-20:00
-    thu: 10:00-20:00
-    fri: 10:00-20:00
-    sat: 10:00-20:00
-    sun: 10:00-20:00
+    mon: 09:00-22:00
+    tue: 09:00-22:00
+    wed: 09:00-22:00
+    thu: 09:00-22:00
+    fri: closed
+    sat: 09:00-20:00
+    sun: 09:00-20:00
   closing_rules:
-    - { type: weekly, weekday: mon }
+    - { type: weekly, weekday: fri }
     - { type: publicHoliday }
   hours_source: data4library
   hours_source_date: 2026-12-02
-  amenities: [childrenRoom]
-  photos:
-    - https://tong.visitkorea.or.kr/cms/resource/34/3043834_image2_1.jpg
-  photo_credit: 한국관광공사
+  amenities: [childrenRoom, cafe, garden, terrace]
   source: public
   references:
+    - 전국도서관표준데이터 2026-10
     - 도서관 정보나루 2026-12
     - 서울시 공공도서관 현황정보 2026-03
-    - 한국관광공사 TourAPI 무장애 여행정보 2026-12
-    - 한국관광공사 TourAPI 일문 관광정보 2026-12
     - 서울시 문화공간 정보 2026-03
-    - https://nowinews.co.kr/View.aspx?No=2914970
+    - https://mediahub.seoul.go.kr/archives/2013725
+    - https://hankyung.com/article/201911209763Y
+    - https://seocho.newstool.co.kr/view.php?aid=9794&eid=8622
   updated_at: 2027-01-10
