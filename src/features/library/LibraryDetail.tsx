@@ -1,11 +1,6 @@
-import { type ReactElement, useDeferredValue, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedScrollHandler,
-  useReducedMotion,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StateView } from '@/components/StateView';
@@ -18,7 +13,7 @@ import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/themes'
 import { AccessSection } from './components/AccessSection';
 import { ActionBar } from './components/ActionBar';
 import { ClosingSection } from './components/ClosingSection';
-import { CollapsingHeader, HEADER_HEIGHT } from './components/CollapsingHeader';
+import { CollapsingHeader } from './components/CollapsingHeader';
 import { DirectionsSheet } from './components/DirectionsSheet';
 import { EventsSection } from './components/EventsSection';
 import { FacilitiesSection } from './components/FacilitiesSection';
@@ -27,12 +22,10 @@ import { HoursSection } from './components/HoursSection';
 import { ProgramsSection } from './components/ProgramsSection';
 import { StatusCard } from './components/StatusCard';
 import { TitleBlock } from './components/TitleBlock';
+import { useDetailScroll } from './hooks/useDetailScroll';
 import { useDirections } from './hooks/useDirections';
 import { useLibraryDetail } from './hooks/useLibraryDetail';
 import { useLibraryText } from './hooks/useLibraryText';
-
-/** The hero's share of the window's height, and its limits below the status bar. */
-const HERO = { heightRatio: 0.31, minHeight: 160, maxHeight: 320 };
 
 interface LibraryDetailProps {
   libraryId: string;
@@ -50,27 +43,18 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
   const detail = useLibraryDetail(library, date);
   const directions = useDirections();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const bottomClearance = useFloatingBarClearance();
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, scrollOffset, ...scroll } = useDetailScroll();
   // False in the first render, so that the sections below the fold do not delay the first frame.
   const hasLowerSections = useDeferredValue(true, false);
-
-  const scrollRef = useRef<Animated.ScrollView>(null);
-  const programsTopRef = useRef(0);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
-    scrollOffset.set(contentOffset.y),
-  );
-
-  const heroHeight =
-    insets.top + clamp(Math.round(windowHeight * HERO.heightRatio), HERO.minHeight, HERO.maxHeight);
-  const contentTop = heroHeight - radii.sheet;
   const sideInsets = { paddingLeft: isPushed ? insets.left : 0, paddingRight: insets.right };
 
-  function scrollToPrograms(): void {
-    const y = contentTop + programsTopRef.current - insets.top - HEADER_HEIGHT;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  function selectDate(pickedDate: IsoDate | null): void {
+    // The first choice adds that day's hours below the strip, where the action bar may cover them.
+    if (!detail.selectedDate) {
+      scroll.revealStatusCard();
+    }
+    detail.selectDate(pickedDate);
   }
 
   return (
@@ -78,7 +62,7 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
       <CollapsingHeader
         library={library}
         scrollOffset={scrollOffset}
-        contentTop={contentTop}
+        contentTop={scroll.contentTop}
         isPushed={isPushed}
         onClose={onClose}
       />
@@ -86,23 +70,26 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
         ref={scrollRef}
         testID="library-scroll"
         scrollEventThrottle={16}
-        onScroll={handleScroll}
+        onScroll={scroll.handleScroll}
       >
-        <Hero library={library} height={heroHeight} scrollOffset={scrollOffset} />
+        <Hero library={library} height={scroll.heroHeight} scrollOffset={scrollOffset} />
         <View style={[styles.sheet, sideInsets, { paddingBottom: bottomClearance + spacing.lg }]}>
           <View style={styles.column}>
             <TitleBlock library={library} />
-            <StatusCard library={library} detail={detail} onShowActivities={scrollToPrograms} />
+            <View onLayout={scroll.handleStatusCardLayout}>
+              <StatusCard
+                library={library}
+                detail={detail}
+                onSelectDate={selectDate}
+                onShowActivities={scroll.scrollToPrograms}
+              />
+            </View>
             {hasLowerSections && (
               <>
                 <HoursSection library={library} />
                 <ClosingSection library={library} />
                 <FacilitiesSection library={library} />
-                <View
-                  onLayout={({ nativeEvent }) => {
-                    programsTopRef.current = nativeEvent.layout.y;
-                  }}
-                >
+                <View onLayout={scroll.handleProgramsLayout}>
                   <ProgramsSection library={library} detail={detail} />
                 </View>
                 <EventsSection detail={detail} onRequestDirections={directions.requestDirections} />

@@ -102,20 +102,18 @@ export function createLibraryFormatters(
     }
   }
 
-  /** Names the year only when it is not the current one. */
-  function formatRangeEnd(date: IsoDate, today: IsoDate): string {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return isThisYear ? formatters.formatMonthDay(date) : formatters.formatFullDate(date);
+  /** Names the year only when one of `dates` is not in the current one. */
+  function formatDates(dates: IsoDate[], today: IsoDate): string[] {
+    const isThisYear = dates.every((date) => date.slice(0, 4) === today.slice(0, 4));
+    return dates.map(isThisYear ? formatters.formatMonthDay : formatters.formatFullDate);
   }
 
   function formatDateRange({ startDate, endDate }: DateRange, today: IsoDate): string {
     if (startDate === endDate) {
       return formatDate(startDate);
     }
-    return t('period.range', {
-      start: formatRangeEnd(startDate, today),
-      end: formatRangeEnd(endDate, today),
-    });
+    const [start, end] = formatDates([startDate, endDate], today);
+    return t('period.range', { start, end });
   }
 
   return {
@@ -127,7 +125,7 @@ export function createLibraryFormatters(
     formatDateRange,
     formatRemainingRange: (range, today) =>
       range.startDate < today
-        ? t('period.until', { date: formatRangeEnd(range.endDate, today) })
+        ? t('period.until', { date: formatDates([range.endDate], today)[0] })
         : formatDateRange(range, today),
     formatAudience: (audience) =>
       audience === 'unspecified' ? undefined : t(`audiences.${audience}`),

@@ -173,3 +173,51 @@ export function drawScienceScene(palette: Palette): Layer[] {
     ),
   ];
 }
+
+export function drawRotundaScene(palette: Palette): Layer[] {
+  const windowXs = [-116, -78, 48, 86];
+  return [
+    fillBelow(palette.sky, 0),
+    fillPath(palette.sun, drawCircle(88, 92, 32)),
+    fillPath(palette.cloud, drawCloud(-96, 92, 14) + drawCloud(250, 80, 17)),
+    fillPath(palette.farHill, 'M-400 190Q-280 110-150 170T120 170T400 160V300H-400z'),
+    fillPath(
+      palette.foliage,
+      drawCrown(-158, 196, 30) + drawCrown(160, 200, 28) + drawCrown(300, 204, 26),
+    ),
+    fillPath(
+      palette.evergreen,
+      drawPine(-236, 252, 90) + drawPine(222, 252, 76) + drawPine(-320, 252, 66),
+    ),
+    fillBelow(palette.ground, 246),
+    fillPath(palette.deepWater, drawArch(-50, 68, 100, 52) + drawArch(-6, 54, 12, 18)),
+    strokePath(PIGMENTS.paper, 1.5, 'M-4 70Q-30 86-30 116M4 70Q30 86 30 116M0 70v46', 0.35),
+    fillPath(PIGMENTS.woodLight, drawRect(-52, 120, 104, 40) + drawRect(-126, 160, 252, 84)),
+    fillPath(
+      PIGMENTS.lamplight,
+      windowXs.map((x) => drawArch(x, 174, 30, 60)).join('') + drawRect(-36, 166, 72, 78),
+    ),
+    ...fillShelves(
+      windowXs.flatMap((x) =>
+        [208, 233].map((baseY) => ({ x: x + 1, baseY, width: 28, height: 20 })),
+      ),
+    ),
+    fillPath(
+      PIGMENTS.wood,
+      drawArch(-12, 196, 24, 48) +
+        windowXs.map((x) => drawRect(x, 208, 30, 2)).join('') +
+        drawRect(-161, 226, 6, 24) +
+        drawRect(157, 228, 6, 22),
+    ),
+    fillPath(
+      PIGMENTS.paper,
+      drawRect(-57, 115, 114, 7) +
+        drawRect(-132, 156, 264, 8) +
+        'M0 128L54 158V170H-54V158z' +
+        [-44, -26, 17, 35].map((x) => drawRect(x, 168, 9, 76)).join(''),
+    ),
+    fillPath(palette.accent, 'M0 138L36 159H-36z'),
+    fillPath(PIGMENTS.stone, drawRect(-134, 241, 268, 9) + 'M-52 250H52L78 300H-78z'),
+    strokePath(PIGMENTS.paper, 2, 'M-51 251H51M-56 261H56M-62 273H62', 0.7),
+  ];
+}

@@ -225,3 +225,52 @@ export function drawChildrenScene(palette: Palette): Layer[] {
     fillPath(PIGMENTS.woodLight, drawCircle(-54, 166, 10) + drawCircle(40, 161, 10)),
   ];
 }
+
+export function drawBalloonScene(palette: Palette): Layer[] {
+  return [
+    fillBelow(palette.sky, 0),
+    fillPath(
+      palette.cloud,
+      drawCloud(-104, 190, 18) +
+        drawCloud(112, 92, 15) +
+        drawCloud(-270, 100, 18) +
+        drawCloud(270, 160, 17),
+    ),
+    fillPath(palette.farHill, 'M-400 240Q-260 170-120 236T140 226T400 220V300H-400z'),
+    fillPath(
+      palette.evergreen,
+      drawPine(-168, 268, 62) + drawPine(136, 268, 54) + drawPine(270, 264, 66),
+    ),
+    fillPath(palette.foliage, drawCrown(-124, 244, 18) + drawCrown(180, 240, 20)),
+    fillPath(palette.ground, 'M-400 256Q-200 244 0 272T400 250V300H-400z'),
+    // A balloon that carries a basket of books.
+    strokePath(PIGMENTS.wood, 2, 'M-20 184L-32 228M20 184L32 228'),
+    fillPath(
+      palette.accent,
+      'M-20 182C-38 160-70 146-70 112A70 66 0 0 1 70 112C70 146 38 160 20 182z',
+    ),
+    fillPath(
+      PIGMENTS.paper,
+      'M-12 182C-22 160-44 144-44 110C-44 70-24 46 0 46S44 70 44 110C44 144 22 160 12 182z',
+    ),
+    fillPath(
+      PIGMENTS.gold,
+      'M-5 182C-8 160-17 144-17 110C-17 70-8 46 0 46S17 70 17 110C17 144 8 160 5 182z',
+    ),
+    ...fillShelves([{ x: -26, baseY: 234, width: 52, height: 34 }]),
+    fillPath(PIGMENTS.woodLight, 'M-32 230H32L27 260H-27z'),
+    fillPath(
+      PIGMENTS.wood,
+      drawRoundedRect(-36, 225, 72, 8, 4) + drawRoundedRect(-23, 180, 46, 7, 3),
+    ),
+    strokePath(PIGMENTS.wood, 1.5, 'M-29 242H29M-28 251H28M-15 234v25M0 234v25M15 234v25', 0.5),
+    fillPath(
+      PIGMENTS.navy,
+      'M80 160l22 13l24-9l1 10l-26 9l-23-13zM-128 104l18 6l15-12l3 8l-17 12l-20-6z',
+    ),
+    fillPath(
+      PIGMENTS.paper,
+      'M84 152q14 2 18 15q8-11 22-10l1 8l-23 9l-21-13zM-126 97q11-1 15 8q3-11 13-13l3 7l-15 12l-18-6z',
+    ),
+  ];
+}

@@ -24,9 +24,9 @@ import {
   spacing,
 } from '@/themes';
 
+import { HEADER_HEIGHT } from '../hooks/useDetailScroll';
 import { useLibraryText } from '../hooks/useLibraryText';
 
-export const HEADER_HEIGHT = 60;
 const FADE_DISTANCE = 40;
 const BUTTON_MARGIN = spacing.md;
 

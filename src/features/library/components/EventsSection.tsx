@@ -16,7 +16,7 @@ import { useSheetItem } from '../hooks/useSheetItem';
 import { DateFilterChip } from './DateFilterChip';
 import { EmptyCard } from './EmptyCard';
 import { EventCarousel, EventSkeleton } from './EventCarousel';
-import { EventRow } from './EventRow';
+import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
 import { Section } from './Section';
 
@@ -115,9 +115,7 @@ export function EventsSection({ detail, onRequestDirections }: EventsSectionProp
         onClose={() => setIsListVisible(false)}
       >
         {filterChips}
-        {shownEvents.map((event) => (
-          <EventRow key={event.id} event={event} onPress={eventSheet.open} />
-        ))}
+        <EventList events={shownEvents} onPress={eventSheet.open} />
       </Sheet>
       {eventSheet.item && (
         <EventSheet

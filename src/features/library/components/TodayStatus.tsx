@@ -36,12 +36,13 @@ export const TodayStatus = memo(function TodayStatus({
       : date && t('status.nextClosing', { date: formatDate(date) });
   }
 
-  const isOverForToday = status.state === 'afterClosing' || status.state === 'closedToday';
+  const closesSoon = status.state === 'open' && status.closesSoon;
+  const opensToday = ['open', 'beforeOpening', 'onBreak'].includes(status.state);
   const explanation = joinParts(
     explainDay(getDaySchedule(library, publicHolidays, today)),
-    !isOverForToday && formatNextClosing(),
+    !closesSoon && detail,
+    opensToday && formatNextClosing(),
   );
-  const closesSoon = status.state === 'open' && status.closesSoon;
 
   return (
     <View accessible aria-live="polite" style={styles.status}>
@@ -51,12 +52,8 @@ export const TodayStatus = memo(function TodayStatus({
             {headline}
           </AppText>
         </IconLine>
-        {detail !== undefined && (
-          <AppText
-            variant="captionStrong"
-            color={closesSoon ? 'statusClosed' : 'text'}
-            style={styles.shrinking}
-          >
+        {closesSoon && (
+          <AppText variant="captionStrong" color="statusClosed" style={styles.shrinking}>
             {detail}
           </AppText>
         )}

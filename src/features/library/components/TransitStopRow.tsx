@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { RouteBadge } from '@/components/RouteBadge';
 import { getBusRouteColor } from '@/domain/busRoutes';
 import type { Region, TransitStop } from '@/domain/library';
 import { RAIL_LINES } from '@/domain/railLines';
@@ -13,7 +14,6 @@ import { joinParts } from '@/i18n/formatters';
 import { spacing } from '@/themes';
 
 import { useLibraryText } from '../hooks/useLibraryText';
-import { RouteBadge } from './RouteBadge';
 
 interface TransitStopRowProps {
   stop: TransitStop;

@@ -15,7 +15,7 @@ import { LibraryStatusText } from '@/components/LibraryStatusText';
 import { Touchable } from '@/components/Touchable';
 import type { SearchResult } from '@/domain/locationSearch';
 import { RAIL_LINES } from '@/domain/railLines';
-import { RouteBadge } from '@/features/library/components/RouteBadge';
+import { RouteBadge } from '@/components/RouteBadge';
 import { joinParts } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLibrary } from '@/stores/datasetStore';

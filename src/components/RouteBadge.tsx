@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { getReadableTextColor } from '@/domain/textContrast';
 import { COMPACT_FONT_SCALE_LIMIT, useTheme } from '@/themes';
+
+import { AppText } from './AppText';
 
 interface RouteBadgeProps {
   label: string;
