@@ -47,6 +47,10 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
     id: 'outings',
     credits: [
       { name: '문화행사 정보', publisher: 'seoul', url: SEOUL_DATA_URL },
+      {
+        name: '서울 구립도서관 프로그램 (Jaybleee/seoulkidscafe)',
+        url: 'https://github.com/Jaybleee/seoulkidscafe',
+      },
       { name: '부산광역시 문화포털', publisher: 'busan', url: PUBLIC_DATA_URL },
       { name: '공연·전시 정보', publisher: 'culturePortal', url: 'https://www.culture.go.kr' },
       {
