@@ -31,14 +31,14 @@ def format_authors(text: str) -> str:
         name = _ROLE_SUFFIX.sub("", _ROLE_PREFIX.sub("", credit))
         is_translator = re.fullmatch(_TRANSLATOR_ROLES, credit.replace(name, "").strip(" :()[]"))
         if name:
-            names.setdefault(name, bool(is_translator))
+            names.setdefault(re.sub(r"[,|] ?", ", ", name), bool(is_translator))
     authors = [name for name, is_translator in names.items() if not is_translator]
     return ", ".join(authors or names)
 
 
 def normalize_cover_url(url: str) -> str | None:
     """Return an https URL, since phones block http, or None for the bookseller's placeholder."""
-    match = re.fullmatch(r"https?://(\S{1,2000})", url)
+    match = re.fullmatch(r"https?://([!-~]{1,2000})", url)
     if match is None or "/noimg" in url:
         return None
     return f"https://{match[1]}"

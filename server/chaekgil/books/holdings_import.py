@@ -54,13 +54,19 @@ def import_holdings(
         for library in get_published_dataset(session).libraries
         for key in (library.id, library.data4library_code)
     }
-    parsed.skip_rows(
-        lambda row: (
-            None
-            if row.get_library_key() in libraries_by_key
-            else f"no catalog library has the id or code {row.get_library_key()!r}"
-        )
+    # The default of has_book applies to a file without that column, not to an empty cell.
+    is_has_book_required = any(
+        "has_book" in row.model_fields_set for row in parsed.rows_by_line.values()
     )
+
+    def get_skip_cause(row: HoldingRow) -> str | None:
+        if row.get_library_key() not in libraries_by_key:
+            return f"no catalog library has the id or code {row.get_library_key()!r}"
+        if is_has_book_required and "has_book" not in row.model_fields_set:
+            return "has_book: a value is required"
+        return None
+
+    parsed.skip_rows(get_skip_cause)
 
     is_held_by_key: dict[HoldingKey, bool] = {}
     checked_keys = set()

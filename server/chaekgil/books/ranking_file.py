@@ -42,7 +42,7 @@ class RankingFile:
 
 def read_ranking_file(path: Path, period_text: str | None) -> RankingFile:
     """period_text, as `START..END`, overrides the period that the file states."""
-    parsed = parse_file(path, RankingRow, COLUMN_ALIASES)
+    parsed = parse_file(path, RankingRow, COLUMN_ALIASES, _escape_inner_quotes)
     parsed.unknown_columns = [name for name in parsed.unknown_columns if name not in UNUSED_COLUMNS]
     entries = [row for row in parsed.rows_by_line.values() if row.status == RowStatus.ACTIVE]
     if not entries:
@@ -55,6 +55,15 @@ def read_ranking_file(path: Path, period_text: str | None) -> RankingFile:
         raise CommandError(f"{path}: no {PERIOD_LABEL} line; pass --period 2026-12-01..2026-12-31")
     filters = {label: conditions[label] for label in FILTER_LABELS if label in conditions}
     return RankingFile(parsed, entries, _parse_period(period_text), filters)
+
+
+def _escape_inner_quotes(line: str) -> str:
+    """The site quotes every cell, but does not double the quotation marks inside one."""
+    match = re.fullmatch(r'"(\d+",".*)",\n?', line)
+    cells = match[1].split('","') if match else []
+    if not any('"' in cell.replace('""', "") for cell in cells):
+        return line
+    return '"' + '","'.join(cell.replace('"', '""') for cell in cells) + '",\n'
 
 
 def _read_conditions(path: Path) -> dict[str, str]:

@@ -85,11 +85,14 @@ def hash_identity(*parts: object) -> str:
 
 
 def parse_file(
-    path: Path, row_type: type[RowT], aliases: Mapping[str, str] | None = None
+    path: Path,
+    row_type: type[RowT],
+    aliases: Mapping[str, str] | None = None,
+    repair_line: Callable[[str], str] = str,
 ) -> ParsedFile[RowT]:
     fields = row_type.model_fields
     required_columns = [name for name, field in fields.items() if field.is_required()]
-    table = read_table(path, required_columns, aliases)
+    table = read_table(path, required_columns, aliases, repair_line)
     parsed = ParsedFile[RowT]({}, [], [name for name in table.columns if name not in fields])
 
     line_numbers_by_id: dict[str, int] = {}

@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import Collection, Iterator, Mapping
+from collections.abc import Callable, Collection, Iterator, Mapping
 from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
@@ -44,14 +44,18 @@ def normalize_column_name(name: str) -> str:
 
 
 def read_table(
-    path: Path, required_columns: Collection[str], aliases: Mapping[str, str] | None = None
+    path: Path,
+    required_columns: Collection[str],
+    aliases: Mapping[str, str] | None = None,
+    repair_line: Callable[[str], str] = str,
 ) -> Table:
     """Read the rows below the first line that has all required_columns.
 
-    aliases maps other header spellings to column names. Cells are trimmed, and empty rows and
-    repeated headers are dropped. A file that cannot be read as a whole raises CommandError.
+    aliases maps other header spellings to column names, and repair_line corrects a known defect
+    of the program that wrote the file. Cells are trimmed, and empty rows and repeated headers are
+    dropped. A file that cannot be read as a whole raises CommandError.
     """
-    lines = io.StringIO(read_text_file(path), newline=None).readlines()
+    lines = list(map(repair_line, io.StringIO(read_text_file(path), newline=None)))
     aliases = {normalize_column_name(alias): name for alias, name in (aliases or {}).items()}
     header = _find_header(path, lines, required_columns, aliases)
     columns = [column for column in header.columns if column]
