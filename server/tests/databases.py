@@ -4,17 +4,19 @@ import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import NullPool, create_engine
-
 from chaekgil.database import parse_database_url
-from chaekgil.schema_management import MAINTENANCE_DATABASE, create_database, migrate_database
+from chaekgil.schema_management import (
+    MAINTENANCE_DATABASE,
+    connect_with_autocommit,
+    create_database,
+    migrate_database,
+)
 from chaekgil.settings import Settings
 
 
 def execute_maintenance_statement(statement: str) -> None:
     url = parse_database_url(Settings().database_url).set(database=MAINTENANCE_DATABASE)
-    engine = create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
+    with connect_with_autocommit(url) as connection:
         connection.exec_driver_sql(statement)
 
 
