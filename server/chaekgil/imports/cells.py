@@ -34,11 +34,11 @@ def parse_date(value: object) -> object:
     """Parse a date that starts with its year or names its month. 01/02/2027 is ambiguous."""
     if not isinstance(value, str):
         return value
-    for date_format in MONTH_NAME_FORMATS:
-        with suppress(ValueError):
-            return date(*time.strptime(value, date_format)[:3])
     match = _YEAR_FIRST_DATE.fullmatch(unicodedata.normalize("NFKC", value))
     if match is None:
+        for date_format in MONTH_NAME_FORMATS:
+            with suppress(ValueError):
+                return date(*time.strptime(value, date_format)[:3])
         raise ValueError("expected a date that starts with its 4-digit year, such as 2027-03-01")
     year, month, day = (int(group) for group in match.groups() if group)
     if year < MIN_YEAR:
