@@ -14,27 +14,30 @@ from chaekgil.imports.cells import Text
 MAX_RANK = 1_000_000
 
 
+def remove_number_format(value: object) -> object:
+    """Turn `1,204` and `2024.0` into plain digits. Other text is unchanged."""
+    if not isinstance(value, str):
+        return value
+    match = re.fullmatch(r"(\d+(?:,\d{3})*)(?:\.0+)?", unicodedata.normalize("NFKC", value))
+    return match[1].replace(",", "") if match else value
+
+
 def parse_isbn(value: object) -> str:
     """The check digit is not verified, because libraries catalog some books under a wrong one."""
-    text = re.sub(r"[\s'=\"-]|\.0+$", "", unicodedata.normalize("NFKC", str(value)))
-    if re.fullmatch(r"[\d.,]+[eE]\+\d+", text):
-        raise ValueError(
-            "a spreadsheet rounded the ISBN; format the column as text and re-enter it"
-        )
-    if not re.fullmatch(r"[0-9]{13}", text):
-        raise ValueError("expected 13 digits")
-    return text
-
-
-def parse_integer(value: object) -> object:
-    """Accept thousands separators and full-width digits."""
-    if isinstance(value, str):
-        return re.sub(r"(?<=\d),(?=\d{3}(?!\d))", "", unicodedata.normalize("NFKC", value))
-    return value
+    text = unicodedata.normalize("NFKC", str(value))
+    # Scientific notation is exact when its mantissa still has all 13 digits.
+    digits = re.sub(r"\.0{1,2}$|[eE]\+?12$|[\s'=\",.-]", "", text)
+    if re.fullmatch(r"[0-9]{13}", digits):
+        return digits
+    if re.fullmatch(r"[\d.,]+[eE]\+?\d+", text):
+        raise ValueError("a spreadsheet rounded the ISBN; re-enter it in a text column")
+    raise ValueError("expected 13 digits")
 
 
 Isbn = Annotated[str, BeforeValidator(parse_isbn)]
-Integer = Annotated[int, BeforeValidator(parse_integer)]
+Integer = Annotated[int, BeforeValidator(remove_number_format)]
+# Text that is usually a number, so that a spreadsheet reformats it.
+NumericText = Annotated[Text, BeforeValidator(remove_number_format)]
 
 
 class RankingEntry(BaseModel):
@@ -44,9 +47,9 @@ class RankingEntry(BaseModel):
     isbn: Isbn
     title: Text
     author: Text | None = None
-    volume: Text | None = None
+    volume: NumericText | None = None
     publisher: Text | None = None
-    publication_year: Text | None = None
+    publication_year: NumericText | None = None
     cover_url: Annotated[str, AfterValidator(normalize_cover_url)] | None = None
 
 

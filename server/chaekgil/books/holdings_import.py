@@ -10,7 +10,7 @@ from sqlalchemy import any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from chaekgil.books.entries import Isbn
+from chaekgil.books.entries import Isbn, NumericText
 from chaekgil.books.models import HoldingRecord
 from chaekgil.books.store import HoldingKey, lock_books, save_holdings
 from chaekgil.catalog.store import get_published_dataset
@@ -29,7 +29,7 @@ def resolve_boolean_synonym(value: object) -> object:
 class HoldingRow(CsvRow):
     isbn: Isbn
     library_id: Text | None = None
-    lib_code: Text | None = None
+    lib_code: NumericText | None = None
     has_book: Annotated[bool, BeforeValidator(resolve_boolean_synonym)] = True
 
     @model_validator(mode="after")
