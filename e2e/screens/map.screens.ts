@@ -52,11 +52,23 @@ captureState('map-outside-korea', async ({ page }) => {
 captureState('map-panned', async ({ page, t }) => {
   await launchInSeoul(page);
   await expect(page.getByText(t('map:list.nearDevice'))).toBeVisible();
-  await page.mouse.move(60, 140);
-  await page.mouse.wheel(0, 900);
+  await page.mouse.move(10, 160);
   await page.mouse.down();
-  await page.mouse.move(150, 200, { steps: 6 });
+  await page.mouse.move(150, 260, { steps: 6 });
   await page.mouse.up();
+  await expect(page.getByText(t('map:searchArea'))).toBeVisible();
+  await waitForMap(page);
+});
+
+captureState('map-zoomed-out', async ({ page, t }) => {
+  await launchInSeoul(page);
+  await expect(page.getByText(t('map:list.nearDevice'))).toBeVisible();
+  const map = page.getByTestId('map');
+  await page.mouse.move(170, 170);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(Number(await map.getAttribute('data-zoom'))).toBeLessThan(8);
+  }).toPass();
   await waitForMap(page);
 });
 

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language, type LocalizedText } from './library';
 import { toInitialsKey, toSearchKey } from './searchKey';
 
-/** In ranking order. A city is a 시 or 군; a district is a 구. */
+/** In ranking order. A city is a 시; a district is a 군 or 구. */
 export const PLACE_TYPES = ['region', 'city', 'station', 'district', 'neighborhood'] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
 

@@ -58,7 +58,7 @@ function createMunicipality(
   const hanja = MUNICIPALITY_HANJA.get(ko);
   const katakanaName = findKatakanaName(ko, members, sources);
   return {
-    type: ko.endsWith('구') ? 'district' : 'city',
+    type: ko.endsWith('시') ? 'city' : 'district',
     name: { ko, en: romanizeAreaName(ko), ...(hanja ? convertHanja(hanja) : { ja: katakanaName }) },
     parent,
     aliases: [hanja, katakanaName].filter((alias) => alias !== undefined),

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { TwoPane } from '@/components/TwoPane';
 import { LibraryDetail } from '@/features/library/LibraryDetail';
@@ -15,13 +14,14 @@ import { MapSearch } from './components/MapSearch';
 import { NearbySheet } from './components/NearbySheet';
 import { SHEET_INDEXES } from './hooks/useMapLayout';
 import { useMapScreen } from './hooks/useMapScreen';
+import { useSheetPosition } from './hooks/useSheetPosition';
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('map');
   const { layout, nearby, viewport, sheetRef, selectedLibraryId, ...screen } = useMapScreen();
   const { mapRef } = viewport;
-  const sheetTop = useSharedValue(layout.halfSheetTop);
-  const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
+  const { sideInset } = layout;
+  const { sheetTop, animatedIndex, sheetIndex } = useSheetPosition(layout.halfSheetTop);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const coveredHeight = layout.snapPoints[Math.min(sheetIndex, SHEET_INDEXES.half)];
 
@@ -47,7 +47,7 @@ export function MapScreen(): ReactElement {
           ref={mapRef}
           camera={viewport.camera}
           libraries={nearby.matchingLibraries}
-          padding={{ top: layout.padding.top, bottom: coveredHeight }}
+          padding={{ ...layout.padding, bottom: coveredHeight }}
           searchedName={screen.searchedName}
           selectedLibraryId={selectedLibraryId}
           sheetTop={sheetTop}
@@ -55,41 +55,44 @@ export function MapScreen(): ReactElement {
           onClusterPress={viewport.exploreAt}
           onLibraryPress={screen.openLibrary}
         />
-        <View
-          style={[styles.controls, { top: layout.controlsTop }]}
-          onLayout={layout.handleControlsLayout}
-        >
-          <FilterChips filters={nearby.filters} onToggle={nearby.toggleFilter} />
-          {screen.bannerProblem && (
-            <LocationBanner
-              problem={screen.bannerProblem}
-              onLocate={screen.showDeviceLocation}
-              onOpenSettings={screen.openLocationSettings}
-            />
-          )}
+        <View style={[StyleSheet.absoluteFill, styles.safeArea, { marginHorizontal: sideInset }]}>
+          <View
+            style={[styles.controls, { top: layout.controlsTop }]}
+            onLayout={layout.handleControlsLayout}
+          >
+            <FilterChips filters={nearby.filters} onToggle={nearby.toggleFilter} />
+            {screen.bannerProblem && (
+              <LocationBanner
+                problem={screen.bannerProblem}
+                onLocate={screen.showDeviceLocation}
+                onOpenSettings={screen.openLocationSettings}
+              />
+            )}
+          </View>
+          <MapActions
+            sheetTop={sheetTop}
+            minSheetTop={layout.halfSheetTop}
+            canSearchArea={viewport.isAwayFromOrigin}
+            isLocating={screen.isLocating}
+            onSearchArea={screen.searchVisibleArea}
+            onLocate={screen.showDeviceLocation}
+          />
+          <NearbySheet
+            sheetRef={sheetRef}
+            sheetTop={sheetTop}
+            animatedIndex={animatedIndex}
+            snapPoints={layout.snapPoints}
+            isExpanded={sheetIndex === SHEET_INDEXES.expanded}
+            title={screen.listTitle}
+            libraries={nearby.nearestLibraries}
+            selectedLibraryId={selectedLibraryId}
+            onLibraryPress={screen.openLibraryFromList}
+            onClearFilters={nearby.clearFilters}
+          />
         </View>
-        <MapActions
-          sheetTop={sheetTop}
-          minSheetTop={layout.halfSheetTop}
-          canSearchArea={viewport.isAwayFromOrigin}
-          isLocating={screen.isLocating}
-          onSearchArea={screen.searchVisibleArea}
-          onLocate={screen.showDeviceLocation}
-        />
-        <NearbySheet
-          sheetRef={sheetRef}
-          sheetTop={sheetTop}
-          snapPoints={layout.snapPoints}
-          isExpanded={sheetIndex === SHEET_INDEXES.expanded}
-          title={screen.listTitle}
-          libraries={nearby.nearestLibraries}
-          selectedLibraryId={selectedLibraryId}
-          onIndexChange={setSheetIndex}
-          onLibraryPress={screen.openLibraryFromList}
-          onClearFilters={nearby.clearFilters}
-        />
       </View>
       <MapSearch
+        sideInset={sideInset}
         top={layout.searchTop}
         isOpen={isSearchOpen}
         onOpenChange={setIsSearchOpen}
@@ -100,6 +103,7 @@ export function MapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  safeArea: { pointerEvents: 'box-none' },
   controls: {
     left: spacing.lg,
     pointerEvents: 'box-none',

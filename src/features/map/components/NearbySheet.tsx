@@ -17,7 +17,7 @@ import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { StateView } from '@/components/StateView';
 import { Touchable } from '@/components/Touchable';
 import { useFloatingBarClearance } from '@/hooks/useLayout';
-import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, spacing } from '@/themes';
+import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, MIN_TOUCH_TARGET, spacing } from '@/themes';
 
 import { SHEET_INDEXES } from '../hooks/useMapLayout';
 import type { NearbyLibrary } from '../hooks/useNearbyLibraries';
@@ -26,12 +26,12 @@ import { OutdatedChip } from './OutdatedChip';
 interface NearbySheetProps {
   sheetRef: RefObject<BottomSheet | null>;
   sheetTop: SharedValue<number>;
+  animatedIndex: SharedValue<number>;
   snapPoints: number[];
   isExpanded: boolean;
   title: string;
   libraries: NearbyLibrary[];
   selectedLibraryId: string | undefined;
-  onIndexChange: (index: number) => void;
   onLibraryPress: (libraryId: string) => void;
   onClearFilters: () => void;
 }
@@ -47,12 +47,12 @@ function RowSeparator(): ReactElement {
 export const NearbySheet = memo(function NearbySheet({
   sheetRef,
   sheetTop,
+  animatedIndex,
   snapPoints,
   isExpanded,
   title,
   libraries,
   selectedLibraryId,
-  onIndexChange,
   onLibraryPress,
   onClearFilters,
 }: NearbySheetProps): ReactElement {
@@ -73,6 +73,7 @@ export const NearbySheet = memo(function NearbySheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animatedIndex={animatedIndex}
       animatedPosition={sheetTop}
       animateOnMount={false}
       backgroundComponent={SheetBackground}
@@ -82,7 +83,6 @@ export const NearbySheet = memo(function NearbySheet({
       handleComponent={SheetHandle}
       index={SHEET_INDEXES.half}
       snapPoints={snapPoints}
-      onChange={onIndexChange}
     >
       <View style={styles.header}>
         <AppText
@@ -134,8 +134,8 @@ export const NearbySheet = memo(function NearbySheet({
           />
         )}
         initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={3}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         contentContainerStyle={{ paddingBottom }}
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
@@ -151,12 +151,19 @@ export const NearbySheet = memo(function NearbySheet({
   );
 });
 
-const useStyles = createThemedStyles(({ floatingShadow }) => ({
-  background: { boxShadow: floatingShadow },
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  // The border separates the dark sheet from the dark map. Its sides lie outside the pane.
+  background: {
+    borderColor: colors.border,
+    borderWidth: 1,
+    boxShadow: floatingShadow,
+    marginHorizontal: -1,
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.screen,
   },
   title: { flex: 1 },

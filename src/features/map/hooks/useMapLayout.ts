@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Size } from '@/domain/mercator';
+import type { EdgePadding, Size } from '@/domain/mercator';
 import { useFloatingBarClearance, usePaneLayout } from '@/hooks/useLayout';
 import { MIN_TOUCH_TARGET, spacing } from '@/themes';
 
@@ -16,13 +16,15 @@ const ATTRIBUTION_STRIP_HEIGHT = 28;
 
 export interface MapLayout {
   searchTop: number;
+  /** Clears the camera cutout of a phone in landscape. */
+  sideInset: number;
   /** The top of the filter chips and the banner. */
   controlsTop: number;
   /** Sheet heights, in the order of `SHEET_INDEXES`. */
   snapPoints: number[];
   halfSheetTop: number;
   /** What the controls and the half-open sheet cover, and the size of the map between them. */
-  padding: { top: number; bottom: number };
+  padding: EdgePadding;
   visibleSize: Size;
   handleControlsLayout: (event: LayoutChangeEvent) => void;
 }
@@ -30,7 +32,9 @@ export interface MapLayout {
 export function useMapLayout(): MapLayout {
   const { height } = useWindowDimensions();
   const { listPaneWidth } = usePaneLayout();
-  const searchTop = useSafeAreaInsets().top + spacing.md;
+  const insets = useSafeAreaInsets();
+  const searchTop = insets.top + spacing.md;
+  const sideInset = Math.max(insets.left, insets.right);
   const collapsedHeight = useFloatingBarClearance() + SHEET_HEADER_HEIGHT;
   const [controlsHeight, setControlsHeight] = useState(MIN_TOUCH_TARGET);
 
@@ -42,15 +46,16 @@ export function useMapLayout(): MapLayout {
     const expandedHeight = Math.max(height - top - ATTRIBUTION_STRIP_HEIGHT, halfHeight + 1);
     return {
       searchTop,
+      sideInset,
       controlsTop,
       snapPoints: [collapsedHeight, halfHeight, expandedHeight],
       halfSheetTop: height - halfHeight,
-      padding: { top, bottom: halfHeight },
-      visibleSize: { width: listPaneWidth, height: height - top - halfHeight },
+      padding: { top, bottom: halfHeight, left: sideInset, right: sideInset },
+      visibleSize: { width: listPaneWidth - 2 * sideInset, height: height - top - halfHeight },
       handleControlsLayout: ({ nativeEvent: { layout } }) => {
         // A screen that is not displayed reports a height of zero.
         if (layout.height > 0) setControlsHeight(layout.height);
       },
     };
-  }, [collapsedHeight, controlsHeight, height, listPaneWidth, searchTop]);
+  }, [collapsedHeight, controlsHeight, height, listPaneWidth, searchTop, sideInset]);
 }

@@ -16,6 +16,8 @@ import { useOriginStore } from '@/stores/originStore';
 const MIN_LABEL_ZOOM = 10;
 /** In points from the center. Native markers are costly, so those far off screen are left out. */
 const MARKER_RANGE = 1400;
+/** The pin already says this, and English names rarely fit a label with it. */
+const GENERIC_NAME_ENDING = / (Public )?Library$/;
 
 export interface MapMarkerOptions {
   libraries: Library[];
@@ -87,7 +89,7 @@ export function useMapMarkers(options: MapMarkerOptions): MapMarker[] {
         coordinate: { lat: library.lat, lng: library.lng },
         status,
         isSelected: library === selectedLibrary,
-        label: name,
+        label: name.replace(GENERIC_NAME_ENDING, ''),
         accessibilityLabel: t(`markers.${status}`, { name }),
         onPress: () => onLibraryPress(library.id),
       };

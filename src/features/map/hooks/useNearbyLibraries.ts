@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { sortByDistance } from '@/domain/geo';
 import type { Library } from '@/domain/library';
@@ -28,10 +28,12 @@ export function useNearbyLibraries(): NearbyLibraries {
   const today = useToday();
   const origin = useOrigin();
   const [filters, setFilters] = useState<LibraryFilter[]>([]);
+  // The chip changes at once, and the list and the pins follow.
+  const appliedFilters = useDeferredValue(filters);
 
   const matchingLibraries = useMemo(
-    () => filterLibraries(libraries, filters, { today, publicHolidays }),
-    [libraries, filters, today, publicHolidays],
+    () => filterLibraries(libraries, appliedFilters, { today, publicHolidays }),
+    [libraries, appliedFilters, today, publicHolidays],
   );
   const nearestLibraries = useMemo(
     () => sortByDistance(matchingLibraries, origin).slice(0, NEAREST_COUNT),
