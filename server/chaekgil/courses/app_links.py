@@ -5,12 +5,20 @@ from urllib.parse import quote
 from fastapi import APIRouter
 
 from chaekgil.errors import NotFoundError
-from chaekgil.settings import SettingsDependency
+from chaekgil.settings import Settings, SettingsDependency
 
 APP_ID = "app.chaekgil"
 APP_SCHEME = "chaekgil"
 
+# Pairs of a store's name and the app's URL in it.
+StoreLinks = tuple[tuple[str, str], ...]
+
 router = APIRouter(prefix="/.well-known", include_in_schema=False)
+
+
+def get_store_links(settings: Settings) -> StoreLinks:
+    store_urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
+    return tuple((name, str(url)) for name, url in store_urls.items() if url)
 
 
 def build_app_url(share_id: str, user_agent: str, fallback_url: str) -> str:

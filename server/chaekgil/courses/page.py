@@ -5,6 +5,7 @@ import hashlib
 import re
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from pathlib import Path
 from urllib.parse import quote
 
@@ -12,14 +13,13 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from markupsafe import Markup
 
 from chaekgil.clock import get_korean_date
-from chaekgil.courses.app_links import build_app_url
+from chaekgil.courses.app_links import StoreLinks
 from chaekgil.courses.outline import Size, project_outline
 from chaekgil.courses.page_text import PAGE_TEXTS, PageText
 from chaekgil.courses.preview_image import IMAGE_SIZE
 from chaekgil.courses.schemas import CourseContent, CourseStop
 from chaekgil.courses.store import SharedCourse
 from chaekgil.routing.schemas import Coordinate
-from chaekgil.settings import Settings
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 OUTLINE_SIZE = Size(350, 220)
@@ -50,17 +50,18 @@ class StopRow:
     directions_url: str
 
 
+# A link sent to a group chat is opened many times in a short while.
+@lru_cache(maxsize=64)
 def render_course_page(
-    shared_course: SharedCourse, language: str, page_url: str, user_agent: str, settings: Settings
+    shared_course: SharedCourse, language: str, page_url: str, app_url: str, store_links: StoreLinks
 ) -> str:
-    course = shared_course.content
+    course = shared_course.parse_content()
     text = PAGE_TEXTS[language]
     rows = [
         _build_row(stop, language, has_leg=index > 0) for index, stop in enumerate(course.stops)
     ]
     summary = _format_summary(course, text)
     last_full_day = get_korean_date(shared_course.expires_at) - timedelta(days=1)
-    fallback_url = str(settings.play_store_url or page_url)
     return environment.get_template("course.html").render(
         text=text,
         title=course.title,
@@ -72,24 +73,19 @@ def render_course_page(
         expiry=text.expiry.format(text.format_date(last_full_day)),
         page_url=page_url,
         image_size=IMAGE_SIZE,
-        app_url=build_app_url(shared_course.share_id, user_agent, fallback_url),
-        store_links=_get_store_links(settings),
+        app_url=app_url,
+        store_links=store_links,
     )
 
 
-def render_unavailable_page(language: str, settings: Settings) -> str:
+def render_unavailable_page(language: str, store_links: StoreLinks) -> str:
     text = PAGE_TEXTS[language]
     return environment.get_template("unavailable.html").render(
         text=text,
         title=text.unavailable_title,
         description=text.unavailable_description,
-        store_links=_get_store_links(settings),
+        store_links=store_links,
     )
-
-
-def _get_store_links(settings: Settings) -> dict[str, str]:
-    store_urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
-    return {name: str(url) for name, url in store_urls.items() if url}
 
 
 def _has_estimated_leg(course: CourseContent) -> bool:

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Header, Request, Response
 from fastapi.responses import HTMLResponse
 
 from chaekgil.clock import NowDependency
+from chaekgil.courses.app_links import build_app_url, get_store_links
 from chaekgil.courses.page import (
     CONTENT_SECURITY_POLICY,
     render_course_page,
@@ -38,22 +39,22 @@ def get_course_page(
     user_agent: Annotated[str, Header()] = "",
 ) -> HTMLResponse:
     language = select_language(lang, accept_language)
+    store_links = get_store_links(settings)
     try:
         shared_course = load_shared_course(session, share_id, now)
     except CourseNotFoundError:
-        return HTMLResponse(render_unavailable_page(language, settings), 404, PAGE_HEADERS)
+        return HTMLResponse(render_unavailable_page(language, store_links), 404, PAGE_HEADERS)
     base_url = str(settings.public_base_url or request.base_url).rstrip("/")
-    page = render_course_page(
-        shared_course, language, f"{base_url}/c/{share_id}", user_agent, settings
-    )
+    page_url = f"{base_url}/c/{share_id}"
+    app_url = build_app_url(share_id, user_agent, str(settings.play_store_url or page_url))
+    page = render_course_page(shared_course, language, page_url, app_url, store_links)
     return HTMLResponse(page, headers=PAGE_HEADERS)
 
 
 @router.get("/{share_id}/preview.png")
 def get_preview_image(share_id: str, session: SessionDependency, now: NowDependency) -> Response:
-    course = load_shared_course(session, share_id, now).content
     return Response(
-        render_preview_image(course),
+        render_preview_image(load_shared_course(session, share_id, now)),
         headers={"Cache-Control": "public, max-age=3600"},
         media_type="image/png",
     )

@@ -2,12 +2,13 @@
 
 import io
 import math
+from functools import lru_cache
 from itertools import product
 
 from PIL import Image, ImageDraw, ImageFont
 
 from chaekgil.courses.outline import OutlineLeg, Point, Size, project_outline
-from chaekgil.courses.schemas import CourseContent
+from chaekgil.courses.store import SharedCourse
 
 # KakaoTalk crops previews to this size.
 IMAGE_SIZE = Size(800, 400)
@@ -29,8 +30,9 @@ MUTED_TEXT_COLOR = "#66594B"
 PRIMARY_COLOR = "#94501F"
 
 
-def render_preview_image(course: CourseContent) -> bytes:
-    outline = project_outline(course, CANVAS_SIZE, MARGIN)
+@lru_cache(maxsize=64)
+def render_preview_image(shared_course: SharedCourse) -> bytes:
+    outline = project_outline(shared_course.parse_content(), CANVAS_SIZE, MARGIN)
     width, height = CANVAS_SIZE
     canvas = Image.new("RGB", CANVAS_SIZE, LAND_COLOR)
     draw = ImageDraw.Draw(canvas)

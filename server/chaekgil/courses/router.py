@@ -37,12 +37,17 @@ def share_course(
     return CourseShare(share_id=share_id)
 
 
-@router.get("/{shareId}", responses=declare_errors(CourseNotFoundError))
+@router.get(
+    "/{shareId}", response_model=CourseContent, responses=declare_errors(CourseNotFoundError)
+)
 def get_shared_course(
     share_id: Annotated[str, Path(alias="shareId")],
     session: SessionDependency,
     now: NowDependency,
-    response: Response,
-) -> CourseContent:
-    response.headers["Cache-Control"] = "no-store"
-    return load_shared_course(session, share_id, now).content
+) -> Response:
+    # The content was validated when it was stored.
+    return Response(
+        load_shared_course(session, share_id, now).content_json,
+        headers={"Cache-Control": "no-store"},
+        media_type="application/json",
+    )

@@ -5,7 +5,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import Text, bindparam, cast, delete, select
 from sqlalchemy.orm import Session
 
 from chaekgil.courses.models import SharedCourseRow
@@ -26,9 +26,19 @@ class CourseNotFoundError(NotFoundError):
 
 @dataclass(frozen=True)
 class SharedCourse:
+    """Immutable and hashable, so that what is rendered from it can be cached."""
+
     share_id: str
-    content: CourseContent
+    content_json: str
     expires_at: datetime
+
+    def parse_content(self) -> CourseContent:
+        return CourseContent.model_validate_json(self.content_json)
+
+
+SHARED_COURSE_QUERY = select(cast(SharedCourseRow.content, Text), SharedCourseRow.expires_at).where(
+    SharedCourseRow.share_id == bindparam("share_id"), SharedCourseRow.expires_at > bindparam("now")
+)
 
 
 def save_shared_course(session: Session, content: CourseContent, now: datetime) -> str:
@@ -47,14 +57,10 @@ def load_shared_course(session: Session, share_id: str, now: datetime) -> Shared
     """Raise CourseNotFoundError for an expired course, whether or not it has been deleted."""
     if not SHARE_ID_PATTERN.fullmatch(share_id):
         raise CourseNotFoundError
-    row = session.execute(
-        select(SharedCourseRow.content, SharedCourseRow.expires_at).where(
-            SharedCourseRow.share_id == share_id, SharedCourseRow.expires_at > now
-        )
-    ).one_or_none()
+    row = session.execute(SHARED_COURSE_QUERY, {"share_id": share_id, "now": now}).one_or_none()
     if row is None:
         raise CourseNotFoundError
-    return SharedCourse(share_id, CourseContent.model_validate(row.content), row.expires_at)
+    return SharedCourse(share_id, *row)
 
 
 def delete_expired_courses(session: Session, now: datetime) -> None:

@@ -137,6 +137,13 @@ def test_open_in_app_uses_intent_with_store_fallback_on_android(create_client):
     ) in page
 
 
+def test_page_links_to_configured_store(create_client):
+    page = get_page(create_client(app_store_url="https://store.example/app")).text
+
+    assert '<a href="https://store.example/app">App Store</a>' in page
+    assert "Google Play" not in page
+
+
 def test_directions_link_keeps_destination_for_name_with_comma_and_slash(client):
     page = get_page(client, stops=[create_library_stop(), create_place_stop(name="A,B/C")]).text
 
@@ -145,6 +152,7 @@ def test_directions_link_keeps_destination_for_name_with_comma_and_slash(client)
 
 def test_page_of_expired_course_shows_notice_and_no_content(client, clock):
     share_id = share_course(client)
+    client.get(f"/c/{share_id}", headers=ENGLISH)
     clock.now += timedelta(days=90)
 
     response = client.get(f"/c/{share_id}", headers=ENGLISH)
@@ -156,6 +164,7 @@ def test_page_of_expired_course_shows_notice_and_no_content(client, clock):
 
 def test_image_of_expired_course_returns_404(client, clock):
     share_id = share_course(client)
+    client.get(f"/c/{share_id}/preview.png")
     clock.now += timedelta(days=90)
 
     assert client.get(f"/c/{share_id}/preview.png").status_code == 404

@@ -25,7 +25,7 @@
     <footer>
       {% if store_links %}
       <nav aria-label="{{ text.get_app }}">
-        {% for name, url in store_links.items() %}<a href="{{ url }}">{{ name }}</a>{% endfor %}
+        {% for name, url in store_links %}<a href="{{ url }}">{{ name }}</a>{% endfor %}
       </nav>
       {% endif %}
       <nav aria-label="{{ text.language_menu }}">
