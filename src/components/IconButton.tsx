@@ -35,5 +35,10 @@ export function IconButton({
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   button: { alignItems: 'center', borderRadius: radii.pill, justifyContent: 'center' },
-  floating: { backgroundColor: colors.surface, boxShadow: floatingShadow },
+  floating: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    boxShadow: floatingShadow,
+  },
 }));
