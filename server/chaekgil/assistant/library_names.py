@@ -11,6 +11,7 @@ from chaekgil.assistant.scanner import (
     has_category,
     scan_sentence,
 )
+from chaekgil.assistant.schedule_parser import DAY_CATEGORIES
 
 NAME_PART_CATEGORIES = {"kind", "children", "amenity", "unknown", "unsupported"}
 NAME_CONTINUATION = re.compile(r" of [A-Z]")
@@ -52,7 +53,10 @@ def _refers_to_library(
         return False
     if has_category(outside, "topic", "when"):
         return True
-    is_subject = all(token.start > name.start for token in outside if token.category != "separator")
+    is_subject = all(
+        token.start > name.start or token.category in {"separator", *DAY_CATEGORIES}
+        for token in outside
+    )
     return is_subject and (is_exact or has_category(inside, "kind", "children"))
 
 

@@ -16,6 +16,8 @@ UNKNOWN_WORD = re.compile(
     r"[a-zA-Z0-9][a-zA-Z0-9']*|[가-힣]+?(?=도서관|[^가-힣]|$)"
     r"|[\u4e00-\u9fff][いきくけしすせちってびぶべまみむめらりるれ]+|[^\W_]"
 )
+# NFKC expands some ligatures to 18 characters. No ordinary question comes near this length.
+MAX_NORMALIZED_LENGTH = 1200
 IGNORED_CATEGORIES = {"filler", "particle"}
 # The context patterns of a vocabulary see the unknown phrase between these marks.
 PHRASE_START, PHRASE_END = "‹", "›"
@@ -48,7 +50,7 @@ class Sentence:
 
 
 def normalize_text(text: str) -> str:
-    text = unicodedata.normalize("NFKC", text).replace("’", "'")
+    text = unicodedata.normalize("NFKC", text)[:MAX_NORMALIZED_LENGTH].replace("’", "'")
     return " ".join(re.sub(f"[{PHRASE_START}{PHRASE_END}]", " ", text).split())
 
 

@@ -58,13 +58,11 @@ def get_vocabulary(han_language: Language) -> Vocabulary:
 
     Those two share characters with different meanings, so only one applies to a question.
     """
-    tables = [
-        read_data_file(f"vocabulary/{language}.yaml")
-        for language in (Language.EN, Language.KO, han_language)
-    ]
+    languages = (Language.EN, Language.KO, han_language)
+    tables = [_read_table(language) for language in languages]
     variant_pairs = tables[-1].get("character_variants", "").split()
     return Vocabulary(
-        terms=[term for table in tables for term in _compile_terms(table)],
+        terms=[term for language in languages for term in _compile_terms(language)],
         numbers={word: number for table in tables for word, number in table["numbers"].items()},
         character_variants={ord(variant): standard for variant, standard in variant_pairs},
         location_patterns=_compile_context_patterns(tables, "location_patterns"),
@@ -72,7 +70,14 @@ def get_vocabulary(han_language: Language) -> Vocabulary:
     )
 
 
-def _compile_terms(table: dict[str, Any]) -> list[Term]:
+@cache
+def _read_table(language: Language) -> dict[str, Any]:
+    return read_data_file(f"vocabulary/{language}.yaml")
+
+
+@cache
+def _compile_terms(language: Language) -> list[Term]:
+    table = _read_table(language)
     terms = []
     for key, sources in table["terms"].items():
         meanings = tuple(Meaning(*part.split(".")) for part in key.split("+"))

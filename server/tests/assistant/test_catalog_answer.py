@@ -83,6 +83,8 @@ def catalog(publish_libraries):
         ("Seoul libraries other than Seoul Library", ["hanok"]),
         ("서울 도서관 추천해 줘", ["seoul", "hanok"]),
         ("서울도서관", ["seoul"]),
+        ("내일 서울도서관 문 닫아?", ["seoul"]),
+        ("Is there no library open today in Seoul?", ["seoul"]),
         ("솔바람 몇 시까지 해?", ["hanok"]),
         ("오늘여는도서관알려줘", ["seoul", "seaside"]),
         ("서울이랑 부산 빼고 도서관", ["unknown"]),

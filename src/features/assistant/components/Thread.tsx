@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { RootParamList } from '@/navigation/routes';
 import { spacing, useTheme } from '@/themes';
@@ -15,6 +14,7 @@ import { spacing, useTheme } from '@/themes';
 import type { Chat } from '../hooks/useChat';
 import type { ThreadRow } from '../threadRows';
 import { AnswerCard } from './AnswerCard';
+import { AnswerText } from './AnswerText';
 import { QuestionBubble } from './QuestionBubble';
 import { TypingIndicator } from './TypingIndicator';
 
@@ -55,7 +55,7 @@ export function Thread({ chat, selectedLibraryId, onOpenLibrary }: ThreadProps):
       case 'typing':
         return <TypingIndicator />;
       case 'answer':
-        return <AppText selectable>{row.text}</AppText>;
+        return <AnswerText text={row.text} />;
       case 'card':
         return (
           <AnswerCard

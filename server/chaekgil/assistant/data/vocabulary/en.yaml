@@ -161,7 +161,7 @@ terms:
   when: when(?:'s)?
   where: where(?:abouts)?
   library: library(?:'s)?, lib, some where, any where, any thing, some place
-  library+listRequest: libraries, libs
+  library+listRequest: libraries, no librar(?:y|ies), libs
   listRequest: which, any, recommend(?:ations?|ed)?, suggest(?:ions?)?, list, all
   venue: places?, spots?, options?, what(?:'s| is)(?= (?:still )?(?:open|closed))
   reference: |
@@ -188,13 +188,13 @@ terms:
   offTopic: |
     weather, forecast, temperature, translate, recipes?, hotels?, flights?, taxi, stocks?, bitcoin, jokes?, news, write, movies?, museums?, zoo,
     book stores?, pharmac(?:y|ies), banks?, malls?, eat, lunch, dinner, buy, play some, best sellers?, (?:recommend|suggest) (?:me )?(?:a |some )?(?:good )?books?
-  greeting: thanks?, hi, hello, hey
+  greeting: thanks?, hi, hello, hey, what can (?:you do|i ask)
   filler: |
     a, an, the, i(?:'m|'d|'ll|'ve|m)?, we(?:'re|'d|'ll|'ve)?, you(?:'d|r)?, me, us, my, our, it(?:'s)?, that(?:'s)?, this, there(?:'s)?, here, he, she, his, her,
     who(?:'s)?, what(?:'?s)?, how, is, are, am, be, been, being, was, were, do, does, did, have, has, having, had, got, get, gets, getting, can, could, will, would,
     should, may, might, must, shall, in, on, at, to, for, of, from, with, by, about, around, into, inside, within, during, over, up, down, out, as, if, so, but,
     also, too, then, than, only, just, still, even, really, very, quite, maybe, perhaps, actually, exactly, ideally, preferably, else, other, more, some, something,
-    one, ones, many, much, few, couple, lots?, please, pls, plz, rainy, ok(?:ay)?, well, sorry, show, tell, find, give, know, let(?:'s)?, see,
+    one, ones, many, much, few, couple, lots?, please, pls, plz, rainy, compare, ok(?:ay)?, well, sorry, show, tell, find, give, know, let(?:'s)?, see,
     check, help, search(?:ing)?, look(?:s|ing)?, want(?:s|ed)?, wanna, needs?, lik(?:e|es), lov(?:e|es), enjoys?, prefer, hop(?:e|ing), wonder(?:ing)?, think(?:ing)?,
     plan(?:s|ning)?, try(?:ing)?, interested, obsessed, crazy, go(?:es|ing)?, gonna, com(?:e|ing), upcoming, head(?:ing|ed)?, visit(?:s|ing)?, stay(?:s|ing)?, remains?, tak(?:e|ing), bring(?:ing)?,
     spend(?:ing)?, stop by, drop by, hang out, sit, relax, use, read(?:ing)?, stud(?:y|ying), brows(?:e|ing), listen(?:ing)?, books?, good, great, nice, best, fun, cool,
