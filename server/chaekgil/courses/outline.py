@@ -31,6 +31,10 @@ class OutlineLeg:
     points: list[Point]
     is_estimated: bool
 
+    def format_points(self) -> str:
+        """Return the value of an SVG `points` attribute."""
+        return " ".join(f"{x:.1f},{y:.1f}" for x, y in self.points)
+
 
 @dataclass(frozen=True)
 class Outline:
@@ -45,8 +49,8 @@ def project_outline(course: CourseContent, size: Size, margin: int) -> Outline:
         end.leg_path or [start.coordinate, end.coordinate] for start, end in pairwise(course.stops)
     ]
     coordinates = [course.stops[0].coordinate, *(point for path in paths for point in path)]
-    south, north = min(point.lat for point in coordinates), max(point.lat for point in coordinates)
-    west, east = min(point.lng for point in coordinates), max(point.lng for point in coordinates)
+    lats, lngs = [point.lat for point in coordinates], [point.lng for point in coordinates]
+    south, north, west, east = min(lats), max(lats), min(lngs), max(lngs)
     lng_factor = math.cos(math.radians(south))
     scale = min(
         (size.width - 2 * margin) / max((east - west) * lng_factor, MIN_SPAN_DEGREES),
@@ -56,7 +60,7 @@ def project_outline(course: CourseContent, size: Size, margin: int) -> Outline:
     def project_point(coordinate: Coordinate) -> Point:
         x = size.width / 2 + (coordinate.lng - (west + east) / 2) * lng_factor * scale
         y = size.height / 2 - (coordinate.lat - (south + north) / 2) * scale
-        return round(x, 1), round(y, 1)
+        return x, y
 
     return Outline(
         size=size,

@@ -2,7 +2,7 @@
 
 import io
 import math
-from functools import lru_cache
+from functools import cache, lru_cache
 from itertools import product
 
 from PIL import Image, ImageDraw, ImageFont
@@ -29,37 +29,44 @@ TEXT_COLOR = "#2F2822"
 MUTED_TEXT_COLOR = "#66594B"
 PRIMARY_COLOR = "#94501F"
 
+STOP_FONT = ImageFont.load_default(STOP_RADIUS)
+
 
 @lru_cache(maxsize=64)
 def render_preview_image(shared_course: SharedCourse) -> bytes:
     outline = project_outline(shared_course.parse_content(), CANVAS_SIZE, MARGIN)
-    width, height = CANVAS_SIZE
-    canvas = Image.new("RGB", CANVAS_SIZE, LAND_COLOR)
+    canvas = _render_background().copy()
     draw = ImageDraw.Draw(canvas)
-
-    for grid_point in product(*(range(25, length, GRID_SPACING) for length in CANVAS_SIZE)):
-        draw.circle(grid_point, 3, GRID_COLOR)
     for leg in outline.legs:
         _draw_leg(draw, leg)
-    font = ImageFont.load_default(STOP_RADIUS)
     for stop in reversed(outline.stops):
         fill_color = PRIMARY_COLOR if stop.is_library else TEXT_COLOR
         draw.circle(stop.point, STOP_RADIUS, fill_color, SURFACE_COLOR, width=8)
-        draw.text(stop.point, str(stop.number), SURFACE_COLOR, font, "mm", stroke_width=1)
-
-    draw.text((48, height - 44), "Chaekgil", PRIMARY_COLOR, font, "ls", stroke_width=1)
-    credit = "© OpenStreetMap contributors"
-    credit_font = ImageFont.load_default(28)
-    draw.text((width - 48, height - 44), credit, MUTED_TEXT_COLOR, credit_font, "rs")
+        draw.text(stop.point, str(stop.number), SURFACE_COLOR, STOP_FONT, "mm", stroke_width=1)
 
     output = io.BytesIO()
     canvas.reduce(SUPERSAMPLING_FACTOR).save(output, "PNG")
     return output.getvalue()
 
 
+@cache
+def _render_background() -> Image.Image:
+    width, height = CANVAS_SIZE
+    canvas = Image.new("RGB", CANVAS_SIZE, LAND_COLOR)
+    draw = ImageDraw.Draw(canvas)
+    for grid_point in product(*(range(25, length, GRID_SPACING) for length in CANVAS_SIZE)):
+        draw.circle(grid_point, 3, GRID_COLOR)
+    draw.text((48, height - 44), "Chaekgil", PRIMARY_COLOR, STOP_FONT, "ls", stroke_width=1)
+    credit = "© OpenStreetMap contributors"
+    draw.text((width - 48, height - 44), credit, MUTED_TEXT_COLOR, ImageFont.load_default(28), "rs")
+    return canvas
+
+
 def _draw_leg(draw: ImageDraw.ImageDraw, leg: OutlineLeg) -> None:
     if not leg.is_estimated:
-        draw.line(leg.points, PRIMARY_COLOR, LINE_WIDTH, joint="curve")
+        draw.line(leg.points, PRIMARY_COLOR, LINE_WIDTH)
+        for joint in leg.points:
+            draw.circle(joint, (LINE_WIDTH - 1) / 2, PRIMARY_COLOR)
         return
     start, end = leg.points
     dot_count = math.ceil(math.dist(start, end) / DOT_SPACING)

@@ -14,7 +14,7 @@
     <pattern id="grid" width="16" height="16" patternUnits="userSpaceOnUse"><circle cx="8" cy="8" r="1" /></pattern>
     <rect width="100%" height="100%" fill="url(#grid)" />
     {% for leg in outline.legs %}
-    <polyline {% if leg.is_estimated %}class="estimated"{% endif %} points="{% for x, y in leg.points %}{{ x }},{{ y }} {% endfor %}" />
+    <polyline {% if leg.is_estimated %}class="estimated"{% endif %} points="{{ leg.format_points() }}" />
     {% endfor %}
     {% for stop in outline.stops | reverse %}
     <g {% if stop.is_library %}class="library"{% endif %} transform="translate({{ stop.point | join(' ') }})">
