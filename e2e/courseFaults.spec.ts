@@ -6,8 +6,6 @@ import { expect, launchApp, test } from './support/app';
 import { createStoredCourse, getButton, launchEditor } from './support/courses';
 
 const SHARE_LINK = `chaekgil://c/${SAMPLE_SHARE_ID}`;
-/** Longer than the request timeout, which the browser enforces in real time. */
-const NOTICE_TIMEOUT_MS = 20_000;
 
 const LOAD_ERROR = 'We couldn’t load this. Please try again.';
 const MESSAGES: Partial<Record<Fault, string>> = {
@@ -17,7 +15,7 @@ const MESSAGES: Partial<Record<Fault, string>> = {
 };
 
 function expectNotice(page: Page, message: string) {
-  return expect(page.getByText(message)).toBeVisible({ timeout: NOTICE_TIMEOUT_MS });
+  return expect(page.getByText(message)).toBeVisible();
 }
 
 async function reconnectNetwork(page: Page) {
@@ -66,13 +64,12 @@ for (const fault of FAULTS) {
   }) => {
     fakeServer.setResponse('GET /route', createSampleRoute(SAMPLE_PLACES[0], SAMPLE_PLACES[1]));
     fakeServer.setFault(fault, '/route');
-    const requestEnd = Promise.any([
-      page.waitForEvent('requestfailed', (request) => request.url().includes('/route?')),
-      page.waitForResponse(/\/route\?/),
-    ]);
+    const endedUrls: string[] = [];
+    page.on('requestfailed', (request) => endedUrls.push(request.url()));
+    page.on('requestfinished', (request) => endedUrls.push(request.url()));
     await launchEditor(page, createStoredCourse(), { apiUrl: fakeServer.url });
 
-    await requestEnd;
+    await expect.poll(() => endedUrls.some((url) => url.includes('/route?'))).toBe(true);
     await expect(page.getByTestId('course-leg').last()).toHaveText(/^≈ 8 min/);
     fakeServer.setFault(null);
     await reconnectNetwork(page);

@@ -3,13 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { SAMPLE_LIBRARY } from '../dev/fakeServer/sampleCourse';
 import { localizeText } from '../src/domain/library';
 import { dataset, expect, test } from './support/app';
-import {
-  createStoredCourse,
-  getButton,
-  launchCourseList,
-  launchEditor,
-  waitForCourse,
-} from './support/courses';
+import { createStoredCourse, getButton, launchCourseList, launchEditor } from './support/courses';
 
 const LIBRARY_NAME = localizeText(SAMPLE_LIBRARY.nameI18n, 'en');
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -44,7 +38,6 @@ test('acceptance check 5: a library and two restaurants are saved with two walki
   await page.getByTestId('library-row').filter({ hasText: library.nameI18n.en }).click();
   await getButton(page, 'Add to course').click();
   await getButton(page, 'Start a new course').click();
-  await waitForCourse(page);
   await addNearestRestaurant(page);
   await addNearestRestaurant(page);
   await getButton(page, 'Save').click();

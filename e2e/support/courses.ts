@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createSampleCourse } from '../../dev/fakeServer/sampleCourse';
 import type { Course } from '../../src/domain/course';
-import { expect, launchApp, type LaunchOptions } from './app';
+import { launchApp, type LaunchOptions } from './app';
 
 export function createStoredCourse(overrides: Partial<Course> = {}, stopCount = 3): Course {
   const createdAt = '2027-01-10T00:00:00.000Z';
@@ -23,14 +23,9 @@ export async function launchCourseList(page: Page, courses: Course[], options: L
 export async function launchEditor(page: Page, course: Course, options: LaunchOptions = {}) {
   await launchCourseList(page, [course], options);
   await page.getByTestId('course-row').click();
-  await waitForCourse(page);
+  await page.getByTestId('course-stop').first().waitFor();
 }
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
-}
-
-/** The sheet starts below the window, where a click would scroll the whole screen to reach it. */
-export function waitForCourse(page: Page) {
-  return expect(page.getByTestId('course-stop').first()).toBeInViewport({ timeout: 20_000 });
 }

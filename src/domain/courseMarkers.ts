@@ -4,19 +4,21 @@ import type { Coordinate } from './geo';
 import { type Point, projectCoordinate, type Size, unprojectPoint } from './mercator';
 
 const STOP_MARKER_SIZE: Size = { width: 34, height: 34 };
-const LABEL_SIZE: Size = { width: 64, height: 24 };
+const LABEL_SIZE: Size = { width: 60, height: 22 };
 
 /** Tried in order, from the middle of the leg. The first keeps the label on the line. */
 const LABEL_OFFSETS: Point[] = [
   { x: 0, y: 0 },
-  { x: 0, y: -32 },
-  { x: 0, y: 32 },
-  { x: 52, y: 0 },
-  { x: -52, y: 0 },
-  { x: 52, y: -32 },
-  { x: -52, y: 32 },
-  { x: 52, y: 32 },
-  { x: -52, y: -32 },
+  { x: 0, y: -20 },
+  { x: 0, y: 20 },
+  { x: 22, y: -18 },
+  { x: -22, y: 18 },
+  { x: 22, y: 18 },
+  { x: -22, y: -18 },
+  { x: 0, y: -34 },
+  { x: 0, y: 34 },
+  { x: 50, y: 0 },
+  { x: -50, y: 0 },
 ];
 
 /** Leaves room for a label between two markers. */

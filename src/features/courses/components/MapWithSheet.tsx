@@ -1,15 +1,14 @@
-import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SheetHandle } from '@/components/Sheet';
 import type { Stop } from '@/domain/course';
@@ -20,95 +19,85 @@ import { createThemedStyles, DAMPED_SPRING, MIN_TOUCH_TARGET, radii, spacing } f
 
 import { CourseMap } from './CourseMap';
 
-const HANDLE_HEIGHT = 24;
+const [EXPANDED_INDEX, DEFAULT_INDEX, COLLAPSED_INDEX] = [0, 1, 2];
+const DEFAULT_MAP_RATIO = 0.34;
 /** Shows the title and the summary line above the action bar. */
-const COLLAPSED_CONTENT_HEIGHT = 120;
-const DEFAULT_HEIGHT_RATIO = 0.66;
-const DEFAULT_INDEX = 1;
-const EXPANDED_INDEX = 2;
+const COLLAPSED_CONTENT_HEIGHT = 116;
+/** A released sheet snaps to the point nearest to where its velocity takes it in this time. */
+const FLING_SECONDS = 0.15;
 
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactElement {
-  return (
-    <View testID="course-sheet-handle" style={useStyles().handle}>
-      <SheetHandle />
-    </View>
+/** Returns the sheet's top edge at each snap index. */
+function useSnapPoints(): number[] {
+  const { height } = useWindowDimensions();
+  const expandedTop = useSafeAreaInsets().top + MIN_TOUCH_TARGET + 2 * spacing.md;
+  const collapsedTop = height - useFloatingBarClearance() - COLLAPSED_CONTENT_HEIGHT;
+  return useMemo(
+    () => [expandedTop, Math.round(height * DEFAULT_MAP_RATIO), collapsedTop],
+    [expandedTop, height, collapsedTop],
   );
 }
 
-/** Only the handle drags the sheet, so that its pan cannot compete with dragging a stop. */
+/**
+ * The sheet resizes instead of sliding, so the list inside is an ordinary scroll view whose edges
+ * are on screen, as drag-to-reorder needs. Only the handle drags the sheet.
+ */
 export function MapWithSheet({
   stops,
   legs,
   children,
 }: PropsWithChildren<{ stops: readonly Stop[]; legs: readonly Leg[] }>): ReactElement {
-  const { height } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top;
-  const collapsedHeight = useFloatingBarClearance() + COLLAPSED_CONTENT_HEIGHT;
-  const defaultHeight = Math.max(Math.round(height * DEFAULT_HEIGHT_RATIO), collapsedHeight + 1);
-  const expandedHeight = height - topInset - MIN_TOUCH_TARGET - 2 * spacing.md;
-  const snapPoints = useMemo(
-    () => [collapsedHeight, defaultHeight, expandedHeight],
-    [collapsedHeight, defaultHeight, expandedHeight],
-  );
-
-  const [isCollapsed, setIsCollapsed] = useState(false);
-  const coveredHeight = isCollapsed ? collapsedHeight : defaultHeight;
-  const padding = useMemo(
-    () => ({ top: topInset + spacing.lg, bottom: coveredHeight }),
-    [topInset, coveredHeight],
-  );
-
-  const sheetRef = useRef<BottomSheet>(null);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const styles = useStyles();
+  const snapPoints = useSnapPoints();
+  const [snapIndex, setSnapIndex] = useState(DEFAULT_INDEX);
+  const restingTop = snapPoints[useIsKeyboardVisible() ? EXPANDED_INDEX : snapIndex];
+  const sheetTop = useSharedValue(restingTop);
+  const sheetStyle = useAnimatedStyle(() => ({ top: sheetTop.get() }));
   useEffect(() => {
-    if (!isKeyboardVisible) {
-      return undefined;
-    }
-    const sheet = sheetRef.current;
-    sheet?.snapToIndex(EXPANDED_INDEX);
-    return () => sheet?.snapToIndex(DEFAULT_INDEX);
-  }, [isKeyboardVisible]);
+    sheetTop.set(withSpring(restingTop, DAMPED_SPRING));
+  }, [sheetTop, restingTop]);
 
-  // The sheet is always as tall as its last snap point. This keeps the list's end on screen.
-  const sheetTop = useSharedValue(height - defaultHeight);
-  const contentStyle = useAnimatedStyle(() => ({
-    height: Math.max(0, height - sheetTop.get() - HANDLE_HEIGHT),
-  }));
+  const panGesture = Gesture.Pan()
+    .onChange(({ changeY }) => {
+      const top = sheetTop.get() + changeY;
+      sheetTop.set(clamp(top, snapPoints[EXPANDED_INDEX], snapPoints[COLLAPSED_INDEX]));
+    })
+    .onEnd(({ velocityY }) => {
+      const projectedTop = sheetTop.get() + velocityY * FLING_SECONDS;
+      const distances = snapPoints.map((top) => Math.abs(top - projectedTop));
+      const nearestIndex = distances.indexOf(Math.min(...distances));
+      sheetTop.set(withSpring(snapPoints[nearestIndex], DAMPED_SPRING));
+      scheduleOnRN(setSnapIndex, nearestIndex);
+    });
+
+  const top = useSafeAreaInsets().top + spacing.lg;
+  const bottom = useWindowDimensions().height - snapPoints[Math.max(snapIndex, DEFAULT_INDEX)];
+  const mapPadding = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <CourseMap stops={stops} legs={legs} padding={padding} sheetTop={sheetTop} />
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animateOnMount={false}
-        animatedPosition={sheetTop}
-        animationConfigs={DAMPED_SPRING}
-        backgroundComponent={Background}
-        enableContentPanningGesture={false}
-        enableDynamicSizing={false}
-        handleComponent={Handle}
-        index={DEFAULT_INDEX}
-        snapPoints={snapPoints}
-        onChange={(index) => setIsCollapsed(index === 0)}
-      >
-        <Animated.View style={contentStyle}>{children}</Animated.View>
-      </BottomSheet>
+      <CourseMap stops={stops} legs={legs} padding={mapPadding} sheetTop={sheetTop} />
+      <Animated.View style={[styles.sheet, sheetStyle]}>
+        <GestureDetector gesture={panGesture}>
+          <View testID="course-sheet-handle" collapsable={false} style={styles.handle}>
+            <SheetHandle />
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  background: {
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  sheet: {
     backgroundColor: colors.background,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    bottom: 0,
+    boxShadow: floatingShadow,
+    left: 0,
+    position: 'absolute',
+    right: 0,
   },
-  handle: { height: HANDLE_HEIGHT, paddingTop: 2 },
+  handle: { height: spacing.xl, paddingTop: 2 },
 }));

@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
-  noticeWithAction: { paddingBottom: 2 },
+  noticeWithAction: { paddingBottom: spacing.xs },
   text: { flex: 1 },
-  action: { justifyContent: 'center' },
+  action: { justifyContent: 'center', paddingVertical: spacing.sm },
 }));
