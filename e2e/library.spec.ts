@@ -61,6 +61,36 @@ test('swiping the hero shows the next photo with its credit', async ({ page }) =
   await expect(page.getByText('Photo: Tester · 2/2')).toBeVisible();
 });
 
+test('choosing a date on a small phone scrolls its hours clear of the action bar', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await openLibraryDetail(page);
+
+  await page.getByTestId('status-card').getByRole('radio').nth(2).click();
+
+  await expect(async () => {
+    const panel = (await page.getByTestId('selected-day').boundingBox())!;
+    const button = (await page.getByRole('button', { name: 'Directions' }).boundingBox())!;
+    expect(panel.y + panel.height).toBeLessThan(button.y);
+  }).toPass({ timeout: 20_000 });
+});
+
+test('an event from See all leads to walking directions', async ({ page, fakeServer }) => {
+  await openLibraryDetail(page, { apiUrl: fakeServer.url, schemes: ['nmap'] });
+  await page.getByRole('button', { name: /^See all/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: SAMPLE_EVENT_TITLE }).click();
+
+  await page
+    .getByRole('dialog', { name: SAMPLE_EVENT_TITLE })
+    .getByRole('button', { name: 'Directions' })
+    .click();
+
+  const picker = page.getByRole('dialog', { name: 'Directions' });
+  await expect(picker).toContainText('예시 소극장');
+  await expect(picker.getByRole('radio', { name: 'Walk' })).toBeChecked();
+});
+
 test('a chosen date leads to the events of that day', async ({ page, fakeServer }) => {
   await openLibraryDetail(page, { apiUrl: fakeServer.url });
 

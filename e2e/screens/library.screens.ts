@@ -44,6 +44,10 @@ const LONGEST_NAME = dataset.libraries
   .map(({ nameI18n }) => nameI18n)
   .sort((first, second) => (second.en?.length ?? 0) - (first.en?.length ?? 0))[0];
 
+const BUSIEST_LIBRARY = dataset.libraries.find(({ transitStops }) =>
+  transitStops.some(({ routes }) => routes.length > 20),
+);
+
 const HOURS_WITH_BREAK = {
   open: '09:00',
   close: '18:00',
@@ -107,12 +111,29 @@ const STATES: Record<string, StateOptions> = {
   'events-offline': { fault: 'refused', section: 'programs' },
   'events-error': { fault: '500', section: 'programs' },
   access: { section: 'access' },
+  'many-routes': { library: BUSIEST_LIBRARY, section: 'access' },
   'no-transit': { library: { transitStops: [] }, section: 'access' },
 };
 
 for (const [name, options] of Object.entries(STATES)) {
   captureState(`library-${name}`, (context) => openState(context, options));
 }
+
+captureState('library-missing', async ({ page, fakeServer, t }) => {
+  // The refresh that follows a reconnect removes the library while its detail is open.
+  fakeServer.setResponse('GET /data/version', { version: 1_000_000_001 });
+  fakeServer.setResponse('GET /data/libraries', {
+    ...dataset,
+    version: 1_000_000_001,
+    libraries: dataset.libraries.slice(1),
+  });
+  fakeServer.setFault('refused');
+  await openLibraryDetail(page, { apiUrl: fakeServer.url });
+  await page.context().setOffline(true);
+  fakeServer.setFault(null);
+  await page.context().setOffline(false);
+  await page.getByText(t('library:missing.message')).waitFor();
+});
 
 captureState('library-photos', async (context) => {
   const photos = await servePictures(context.page, ['teal', 'maroon']);

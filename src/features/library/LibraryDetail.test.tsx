@@ -61,7 +61,24 @@ describe('transit', () => {
       },
     });
 
-    expect(screen.getByLabelText('Station · 시험 · ≈ 9 min on foot · Line 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('시험 Station · ≈ 9 min on foot')).toBeOnTheScreen();
+    expect(screen.getByText('Line 3')).toBeOnTheScreen();
+  });
+
+  it('collapses a long route list until it is expanded', async () => {
+    const routes = Array.from({ length: 20 }, (_, index) => String(100 + index));
+    await renderLibraryDetail({
+      library: {
+        transitStops: [
+          { name: '시험', mode: 'bus', routes, walkMinutes: 2, isWalkEstimated: false },
+        ],
+      },
+    });
+    expect(screen.queryByText('119')).toBeNull();
+
+    await pressControl('button', 'Show all 20 routes');
+
+    expect(screen.getByText('119')).toBeOnTheScreen();
   });
 
   it('says so when no stop is nearby', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,16 +10,11 @@ import { useFloatingBarClearance } from '@/hooks/useLayout';
 import { useLibrary } from '@/stores/datasetStore';
 import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/themes';
 
-import { AccessSection } from './components/AccessSection';
 import { ActionBar } from './components/ActionBar';
-import { ClosingSection } from './components/ClosingSection';
 import { CollapsingHeader } from './components/CollapsingHeader';
 import { DirectionsSheet } from './components/DirectionsSheet';
-import { EventsSection } from './components/EventsSection';
-import { FacilitiesSection } from './components/FacilitiesSection';
 import { Hero } from './components/Hero';
-import { HoursSection } from './components/HoursSection';
-import { ProgramsSection } from './components/ProgramsSection';
+import { LowerSections } from './components/LowerSections';
 import { StatusCard } from './components/StatusCard';
 import { TitleBlock } from './components/TitleBlock';
 import { useDetailScroll } from './hooks/useDetailScroll';
@@ -45,8 +40,6 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
   const insets = useSafeAreaInsets();
   const bottomClearance = useFloatingBarClearance();
   const { scrollRef, scrollOffset, ...scroll } = useDetailScroll();
-  // False in the first render, so that the sections below the fold do not delay the first frame.
-  const hasLowerSections = useDeferredValue(true, false);
   const sideInsets = { paddingLeft: isPushed ? insets.left : 0, paddingRight: insets.right };
 
   function selectDate(pickedDate: IsoDate | null): void {
@@ -84,18 +77,12 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
                 onShowActivities={scroll.scrollToPrograms}
               />
             </View>
-            {hasLowerSections && (
-              <>
-                <HoursSection library={library} />
-                <ClosingSection library={library} />
-                <FacilitiesSection library={library} />
-                <View onLayout={scroll.handleProgramsLayout}>
-                  <ProgramsSection library={library} detail={detail} />
-                </View>
-                <EventsSection detail={detail} onRequestDirections={directions.requestDirections} />
-                <AccessSection library={library} />
-              </>
-            )}
+            <LowerSections
+              library={library}
+              detail={detail}
+              onProgramsLayout={scroll.handleProgramsLayout}
+              onRequestDirections={directions.requestDirections}
+            />
           </View>
         </View>
       </Animated.ScrollView>

@@ -1,5 +1,6 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,8 @@ import { FloatingBar } from '@/components/FloatingBar';
 import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
 import { AddToCourseSheet } from '@/features/courses/AddToCourseSheet';
-import { spacing } from '@/themes';
+import { useFloatingBarClearance } from '@/hooks/useLayout';
+import { spacing, useTheme } from '@/themes';
 
 import type { Directions } from '../hooks/useDirections';
 import { useLibraryText } from '../hooks/useLibraryText';
@@ -25,11 +27,18 @@ interface ActionBarProps {
 
 export function ActionBar({ library, date, onRequestDirections }: ActionBarProps): ReactElement {
   const { t, localize } = useLibraryText();
+  const { colors } = useTheme();
+  const clearance = useFloatingBarClearance();
   const [isCourseSheetVisible, setIsCourseSheetVisible] = useState(false);
   const { nameI18n, lat, lng } = library;
 
   return (
     <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: clearance }]}
+      />
       <FloatingBar>
         <Button
           variant="secondary"
@@ -64,5 +73,6 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
 }
 
 const styles = StyleSheet.create({
+  fade: { bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
   button: { flexGrow: 1, flexShrink: 1, minWidth: '47%', paddingHorizontal: spacing.sm },
 });

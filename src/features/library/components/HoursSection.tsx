@@ -109,6 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { borderRadius: radii.thumbnail, paddingHorizontal: spacing.sm, paddingVertical: 7 },
   todayRow: { backgroundColor: colors.surfaceMuted },
   label: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
-  hours: { alignItems: 'flex-end' },
+  hours: { alignItems: 'flex-end', marginLeft: 'auto' },
   note: { borderColor: colors.border, borderLeftWidth: 2, paddingLeft: spacing.md },
 }));

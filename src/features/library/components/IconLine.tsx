@@ -1,5 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type IconGlyph } from '@/components/Icon';
 import { spacing, TEXT_VARIANTS, type TextVariant, type ThemeColors } from '@/themes';
@@ -20,9 +26,10 @@ export function IconLine({
   children,
 }: IconLineProps): ReactElement {
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.icon, { height: lineHeight }]}>
+      <View style={[styles.icon, { height: lineHeight * fontScale }]}>
         <Icon glyph={glyph} size={fontSize + 4} color={color} />
       </View>
       <View style={styles.content}>{children}</View>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { RouteBadge } from '@/components/RouteBadge';
 import { getBusRouteColor } from '@/domain/busRoutes';
 import type { Region, TransitStop } from '@/domain/library';
 import { RAIL_LINES } from '@/domain/railLines';
@@ -14,6 +13,7 @@ import { joinParts } from '@/i18n/formatters';
 import { spacing } from '@/themes';
 
 import { useLibraryText } from '../hooks/useLibraryText';
+import { RouteList } from './RouteList';
 
 interface TransitStopRowProps {
   stop: TransitStop;
@@ -22,8 +22,8 @@ interface TransitStopRowProps {
 
 export function TransitStopRow({ stop, region }: TransitStopRowProps): ReactElement {
   const { t, localize, formatDuration } = useLibraryText();
-  const name = stop.nameI18n ? localize(stop.nameI18n) : stop.name;
-  const koreanName = stop.nameI18n?.ko ?? stop.name;
+  const localName = stop.nameI18n ? localize(stop.nameI18n) : stop.name;
+  const name = stop.mode === 'subway' ? t('access.stationName', { name: localName }) : localName;
   const duration = formatDuration(stop.walkMinutes, stop.isWalkEstimated);
   const badges = stop.routes.map((route) => {
     if (stop.mode === 'bus') {
@@ -33,24 +33,23 @@ export function TransitStopRow({ stop, region }: TransitStopRowProps): ReactElem
     return { label: line ? localize(line.nameI18n) : route, color: line?.color };
   });
   const accessibilityLabel = joinParts(
-    t(`access.modes.${stop.mode}`),
+    stop.mode === 'bus' && t('access.busStop'),
     name,
     t('access.walk', { duration }),
-    ...badges.map(({ label }) => label),
   );
 
   return (
-    <View accessible role="listitem" aria-label={accessibilityLabel} style={styles.row}>
+    <View role="listitem" style={styles.row}>
       <Icon glyph={stop.mode === 'bus' ? Bus01Icon : Train01Icon} size={22} color="textMuted" />
       <View style={styles.content}>
-        <View style={styles.heading}>
+        <View accessible aria-label={accessibilityLabel} style={styles.heading}>
           <View style={styles.names}>
             <AppText variant="bodyStrong" style={styles.name}>
               {name}
             </AppText>
-            {name !== koreanName && (
+            {localName !== stop.name && (
               <AppText variant="caption" color="textMuted" style={styles.name}>
-                {koreanName}
+                {stop.name}
               </AppText>
             )}
           </View>
@@ -61,13 +60,7 @@ export function TransitStopRow({ stop, region }: TransitStopRowProps): ReactElem
             </AppText>
           </View>
         </View>
-        {badges.length > 0 && (
-          <View style={styles.badges}>
-            {badges.map((badge) => (
-              <RouteBadge key={badge.label} {...badge} />
-            ))}
-          </View>
-        )}
+        {badges.length > 0 && <RouteList badges={badges} />}
       </View>
     </View>
   );
@@ -80,5 +73,4 @@ const styles = StyleSheet.create({
   names: { alignItems: 'baseline', columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   walk: { alignItems: 'center', flexDirection: 'row', gap: 2, minHeight: 22 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
