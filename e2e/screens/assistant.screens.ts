@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Language } from '../../src/domain/library';
+import { i18n } from '../../src/i18n/i18n';
 import { expect, launchApp, type LaunchOptions } from '../support/app';
 import { captureState } from '../support/captureState';
 
@@ -12,6 +14,12 @@ async function openAssistant(page: Page, tabName: string, options: LaunchOptions
 
 async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name }).last().click();
+}
+
+async function askQuestion(page: Page, language: Language, text: string) {
+  const t = i18n.getFixedT(language, 'assistant');
+  await page.getByRole('textbox', { name: t('composer.label') }).fill(text);
+  await pressButton(page, t('composer.send'));
 }
 
 async function waitForCards(page: Page) {
@@ -58,10 +66,7 @@ captureState('assistant-library', async ({ page, t, language }) => {
     zh: '清云文学图书馆的开放时间和闭馆日',
   };
   await openAssistant(page, t('common:tabs.assistant'));
-  await page
-    .getByRole('textbox', { name: t('assistant:composer.label') })
-    .fill(questions[language]);
-  await pressButton(page, t('assistant:composer.send'));
+  await askQuestion(page, language, questions[language]);
   await waitForCards(page);
 });
 
@@ -79,10 +84,7 @@ captureState('assistant-not-understood', async ({ page, t, language }) => {
     zh: '明天天气怎么样？',
   };
   await openAssistant(page, t('common:tabs.assistant'));
-  await page
-    .getByRole('textbox', { name: t('assistant:composer.label') })
-    .fill(questions[language]);
-  await pressButton(page, t('assistant:composer.send'));
+  await askQuestion(page, language, questions[language]);
   await expect(page.getByRole('button', { name: t('assistant:prompts.late') })).toBeEnabled();
 });
 
