@@ -40,11 +40,14 @@ export function scaleText(page: Page, scale: number): Promise<void> {
     const selector = ':is([dir=auto], input, textarea):not([data-scaled])';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
       const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      const owners = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return];
-      const limits = owners.map(
-        (owner) => owner?.memoizedProps?.maxFontSizeMultiplier ?? textScale,
-      );
-      const factor = Math.min(textScale, ...limits);
+      let factor = textScale;
+      for (
+        let owner = fiber?.return;
+        owner && typeof owner.type !== 'string';
+        owner = owner.return
+      ) {
+        factor = Math.min(factor, owner.memoizedProps?.maxFontSizeMultiplier ?? factor);
+      }
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
