@@ -337,7 +337,7 @@ lib-066:
   - { name: { ko: 연산3동새마을금고·연제만화도서관 }, mode: bus, routes: [ 연제구6, 연제구7 ], walk_minutes: 1, estimated: true }
   - { name: { ko: 한독아파트, en: Handok Apartment }, mode: bus, routes: [ 5-1, "20", "51", "57", "62", "63", "131", "141", 연제구2, 51(심야), 141(심야) ], walk_minutes: 3, estimated: true }
 lib-067:
-  - { name: { ko: 부산, en: Busan, ja: 釜山駅, zh: 釜山驿 }, mode: subway, routes: [ 부산 1호선, KTX ], walk_minutes: 8, estimated: true }
+  - { name: { ko: 부산, en: Busan, ja: 釜山, zh: 釜山 }, mode: subway, routes: [ 부산 1호선, KTX ], walk_minutes: 8, estimated: true }
   - { name: { ko: 초량, en: Choryang, ja: 草梁, zh: 草梁 }, mode: subway, routes: [ 부산 1호선 ], walk_minutes: 10, estimated: true }
   - { name: { ko: 부산역후문, en: Busan Station Back gate }, mode: bus, routes: [ 5-1, "172" ], walk_minutes: 1, estimated: true }
   - { name: { ko: 부산항국제여객터미널입구, en: Busan Port International Passenger Terminal Entrance }, mode: bus, routes: [ 5-1, "42", "172", "1004" ], walk_minutes: 5, estimated: true }

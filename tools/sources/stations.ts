@@ -91,7 +91,7 @@ function parseEnglishName(text: string | null): string | undefined {
 /** Returns undefined for a name with a lost character (`?`) or a Hangul placeholder. */
 function parseHanOrKanaName(text: string | null): string | undefined {
   const name = cleanText(text).replaceAll(' ', '');
-  return /^[^-?가-힣]+$/.test(name) ? name.replace(/(?<=..)(站|駅)$/, '') : undefined;
+  return /^[^-?가-힣]+$/.test(name) ? name.replace(/(?<=..)[站駅驛]$/, '') : undefined;
 }
 
 function readCsv(filePath: string): Record<string, string>[] {
