@@ -35,7 +35,13 @@ export const TitleBlock = memo(function TitleBlock({
         {name}
       </AppText>
       {name !== library.nameI18n.ko && (
-        <AppText variant="subheading" color="textMuted" accessibilityLanguage="ko" selectable>
+        <AppText
+          variant="subheading"
+          color="textMuted"
+          accessibilityLanguage="ko"
+          maxFontSizeMultiplier={1.5}
+          selectable
+        >
           {library.nameI18n.ko}
         </AppText>
       )}
