@@ -63,7 +63,7 @@ captureState('books-region-sheet', async (context) => {
   await openRanking(context);
   const name = t('books:region.button', { region: t('common:regions.seoul') });
   await page.getByRole('button', { name }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
 });
 
 captureState('books-loading', (context) => openBooks(context, { fault: 'slow' }));

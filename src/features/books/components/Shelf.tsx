@@ -84,5 +84,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: 2,
     marginTop: SHELF_BOARD_HEIGHT + spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
