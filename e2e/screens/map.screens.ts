@@ -99,20 +99,24 @@ captureState('map-search-recent', async ({ page }) => {
     await chooseFirstSuggestion(page, query);
   }
   await page.getByRole('searchbox').click();
+  await expect(page.getByTestId('suggestion')).toHaveCount(3);
 });
 
 captureState('map-search-places', async ({ page }) => {
   await launchInSeoul(page);
   await page.getByRole('searchbox').fill('청');
+  await expect(page.getByTestId('suggestion').first()).toBeVisible();
 });
 
 captureState('map-search-kind', async ({ page, t }) => {
   await launchInSeoul(page);
   await page.getByRole('searchbox').click();
   await page.getByRole('button', { name: t('common:kinds.hanok'), exact: true }).click();
+  await expect(page.getByTestId('suggestion').first()).toBeVisible();
 });
 
-captureState('map-search-no-match', async ({ page }) => {
+captureState('map-search-no-match', async ({ page, t }) => {
   await launchInSeoul(page);
   await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText(t('map:search.noMatchTitle'))).toBeVisible();
 });
