@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screens', testDir: 'e2e/screens', testMatch: '*.screens.ts', timeout: 300_000 },
+    { name: 'bench', testDir: 'benchmarks', testMatch: 'interactions.bench.ts', workers: 1 },
   ],
   webServer: getWebServers(),
 });
