@@ -20,7 +20,7 @@ export interface CourseDraft {
   date?: IsoDate;
   stops: Stop[];
   savedRoutes: RoutesByLegKey;
-  /** The first stop that was a library when editing began. The user may have removed it since. */
+  /** The anchor when editing began, which the editor offers back when no library is left. */
   initialAnchorStop: Stop;
 }
 

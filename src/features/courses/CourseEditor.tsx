@@ -148,7 +148,7 @@ function DraftEditor({
           legs={editor.legs}
           date={date}
           scrollRef={scrollRef}
-          onSelect={(stop) => editor.openSheet('stop', stop)}
+          onSelect={editor.selectStop}
           onRemove={editor.removeStopWithUndo}
           onMove={editor.reorderStops}
         />

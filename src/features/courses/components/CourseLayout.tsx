@@ -13,6 +13,8 @@ import { CourseMap } from './CourseMap';
 import { MapWithSheet } from './MapWithSheet';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 640;
+/** Aligns the cards with the floating bar at its widest. */
+const MAX_DETAILS_WIDTH = 560;
 
 interface CourseLayoutProps extends PropsWithChildren {
   stops: readonly Stop[];
@@ -95,7 +97,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: spacing.lg,
     zIndex: 1,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  content: {
+    alignSelf: 'center',
+    maxWidth: MAX_DETAILS_WIDTH,
+    width: '100%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
   sidePanel: {
     borderColor: colors.border,
     borderLeftWidth: 1,

@@ -1,6 +1,6 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import DragDropVerticalIcon from '@hugeicons/core-free-icons/DragDropVerticalIcon';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
@@ -18,6 +18,7 @@ import { useCourseFormatters } from '../hooks/useCourseFormatters';
 import { LegRow } from './LegRow';
 import { StopCard } from './StopCard';
 
+/** The callbacks must keep their identity, or typing the title re-renders every stop. */
 interface SortableStopListProps {
   stops: Stop[];
   legs: readonly Leg[];
@@ -29,7 +30,7 @@ interface SortableStopListProps {
 }
 
 /** The drag handle is hidden from screen readers: a stop's sheet has Move up and Move down. */
-export function SortableStopList({
+export const SortableStopList = memo(function SortableStopList({
   stops,
   legs,
   date,
@@ -87,7 +88,7 @@ export function SortableStopList({
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: {

@@ -22,8 +22,8 @@ export interface CourseEditorState {
   legs: Leg[];
   content: CourseContent;
   sheet: SheetState;
-  /** `stop` defaults to the last one. */
-  openSheet: (name: SheetName, stop?: Stop) => void;
+  openSheet: (name: Exclude<SheetName, 'stop'>) => void;
+  selectStop: (stop: Stop) => void;
   closeSheet: () => void;
   setTitle: (title: string) => void;
   setDate: (date: IsoDate | undefined) => void;
@@ -39,36 +39,48 @@ export function useCourseEditor(draft: CourseDraft): CourseEditorState {
   const legs = useMemo(() => resolveLegs(stops, routes), [stops, routes]);
   const [sheet, setSheet] = useState<SheetState>({ name: null, stop: initialAnchorStop, stops });
 
-  function updateStops(getStops: (currentStops: Stop[]) => Stop[]): void {
-    updateDraft(id, (currentDraft) => ({ stops: getStops(currentDraft.stops) }));
-  }
-
-  function addStop(stop: Stop, index?: number): void {
-    updateStops((currentStops) => insertStop(currentStops, stop, index));
-  }
-
-  return {
-    legs,
-    content: getDraftContent(draft, routes),
-    sheet,
-    openSheet: (name, stop = stops.at(-1) ?? initialAnchorStop) => {
+  const stopActions = useMemo(() => {
+    function showSheet(name: SheetName, stop: Stop): void {
       // A toast would cover the sheet, and its Undo could change the stops behind it.
       hideToast();
       setSheet({ name, stop, stops });
-    },
-    closeSheet: () => setSheet((currentSheet) => ({ ...currentSheet, name: null })),
-    setTitle: (title) => updateDraft(id, () => ({ title })),
-    setDate: (date) => updateDraft(id, () => ({ date })),
-    addStop,
-    removeStopWithUndo: (stop) => {
+    }
+
+    function addStop(stop: Stop, index?: number): void {
+      updateDraft(id, (currentDraft) => ({ stops: insertStop(currentDraft.stops, stop, index) }));
+    }
+
+    function removeStopWithUndo(stop: Stop): void {
       const index = stops.indexOf(stop);
-      updateStops((currentStops) => removeStop(currentStops, stop));
+      updateDraft(id, (currentDraft) => ({ stops: removeStop(currentDraft.stops, stop) }));
       showToast({
         message: t('stop.removed'),
         action: { label: t('common:actions.undo'), onPress: () => addStop(stop, index) },
       });
-    },
-    reorderStops: (fromIndex, toIndex) =>
-      updateStops((currentStops) => moveStop(currentStops, fromIndex, toIndex)),
+    }
+
+    function reorderStops(fromIndex: number, toIndex: number): void {
+      updateDraft(id, (currentDraft) => ({
+        stops: moveStop(currentDraft.stops, fromIndex, toIndex),
+      }));
+    }
+
+    return {
+      openSheet: (name: SheetName) => showSheet(name, stops.at(-1) ?? initialAnchorStop),
+      selectStop: (stop: Stop) => showSheet('stop', stop),
+      addStop,
+      removeStopWithUndo,
+      reorderStops,
+    };
+  }, [id, stops, initialAnchorStop, t]);
+
+  return {
+    ...stopActions,
+    legs,
+    content: getDraftContent(draft, routes),
+    sheet,
+    closeSheet: () => setSheet((currentSheet) => ({ ...currentSheet, name: null })),
+    setTitle: (title) => updateDraft(id, () => ({ title })),
+    setDate: (date) => updateDraft(id, () => ({ date })),
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { discardDraft, useHasUnsavedChanges } from '@/stores/courseStore';
+import { hideToast } from '@/stores/toastStore';
 
 export interface DiscardPrompt {
   isVisible: boolean;
@@ -29,6 +30,8 @@ export function useLeaveGuard(courseId: string | undefined): LeaveGuard {
         request?.leave();
         if (request && courseId) {
           discardDraft(courseId);
+          // A toast's Undo would otherwise start a new draft.
+          hideToast();
         }
       },
     },
