@@ -38,8 +38,14 @@ export function advanceTime(milliseconds: number) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** Presses a control, then lets requests resolve and sheets open. */
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+/** Presses a control, then lets the work that it starts finish. */
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+  container: Pick<typeof screen, 'getByRole'> = screen,
+) {
+  fireEvent.press(container.getByRole(role, { name }));
+  // Promises settle and render first; a sheet that this opens then needs frames of its own.
+  await advanceTime(0);
   await advanceTime(100);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createEvent } from '@/testing/activityFactories';
 import { pressControl, renderLibraryDetail } from '@/testing/renderLibraryDetail';
@@ -65,7 +65,7 @@ test('gives directions to the venue of an event', async () => {
   const { adapters } = await renderLibraryDetail({ events: [createEvent()] });
   await pressControl('button', /Ink and paper/);
 
-  await pressControl('button', 'Directions');
+  await pressControl('button', 'Directions', within(screen.getByLabelText('Ink and paper')));
 
   expect(adapters.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('37.58,126.97&'));
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,13 +42,14 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
   const { scrollRef, scrollOffset, ...scroll } = useDetailScroll();
   const sideInsets = { paddingLeft: isPushed ? insets.left : 0, paddingRight: insets.right };
 
-  function selectDate(pickedDate: IsoDate | null): void {
-    // The first choice adds that day's hours below the strip, where the action bar may cover them.
-    if (!detail.selectedDate) {
-      scroll.revealStatusCard();
+  // Choosing a date adds its hours below the strip, where the action bar may cover them.
+  const hasChosenDate = detail.selectedDate !== null && detail.selectedDate !== date;
+  const revealStatusCard = useEffectEvent(scroll.revealStatusCard);
+  useEffect(() => {
+    if (hasChosenDate) {
+      revealStatusCard();
     }
-    detail.selectDate(pickedDate);
-  }
+  }, [hasChosenDate]);
 
   return (
     <View testID="library-detail" style={styles.screen}>
@@ -73,7 +74,6 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
               <StatusCard
                 library={library}
                 detail={detail}
-                onSelectDate={selectDate}
                 onShowActivities={scroll.scrollToPrograms}
               />
             </View>

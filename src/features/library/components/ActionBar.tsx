@@ -1,5 +1,5 @@
-import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
+import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -42,7 +42,7 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
       <FloatingBar>
         <Button
           variant="secondary"
-          icon={Add01Icon}
+          icon={PlusSignIcon}
           label={t('actions.addToCourse')}
           maxFontSizeMultiplier={FONT_SCALE_LIMIT}
           style={styles.button}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -29,7 +29,7 @@ interface DateCellProps {
 }
 
 /** The mark's shape tells the state too: a dot is open, a ring closed and a dash unknown. */
-export function DateCell({
+export const DateCell = memo(function DateCell({
   day,
   isToday,
   isSelected,
@@ -86,7 +86,7 @@ export function DateCell({
       />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {

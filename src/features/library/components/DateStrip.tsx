@@ -1,4 +1,12 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { addDays, type IsoDate } from '@/domain/koreanTime';
@@ -32,7 +40,11 @@ interface DateStripProps {
   onSelect: (date: IsoDate | null) => void;
 }
 
-export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): ReactElement {
+export const DateStrip = memo(function DateStrip({
+  library,
+  selectedDate,
+  onSelect,
+}: DateStripProps): ReactElement {
   const { t } = useLibraryText();
   const { publicHolidays } = useDataset();
   const today = useToday();
@@ -79,7 +91,7 @@ export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): 
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PADDING },

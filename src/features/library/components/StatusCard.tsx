@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Separator } from '@/components/Separator';
-import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
 import { spacing } from '@/themes';
 
@@ -16,22 +15,16 @@ import { TodayStatus } from './TodayStatus';
 interface StatusCardProps {
   library: Library;
   detail: LibraryDetailState;
-  onSelectDate: (date: IsoDate | null) => void;
   onShowActivities: () => void;
 }
 
-export function StatusCard({
-  library,
-  detail,
-  onSelectDate,
-  onShowActivities,
-}: StatusCardProps): ReactElement {
-  const { selectedDate, programs, events } = detail;
+export function StatusCard({ library, detail, onShowActivities }: StatusCardProps): ReactElement {
+  const { selectedDate, selectDate, programs, events } = detail;
   return (
     <Card testID="status-card" style={styles.card}>
       <TodayStatus library={library} />
       <View style={styles.strip}>
-        <DateStrip library={library} selectedDate={selectedDate} onSelect={onSelectDate} />
+        <DateStrip library={library} selectedDate={selectedDate} onSelect={selectDate} />
       </View>
       {selectedDate && (
         <SelectedDay
