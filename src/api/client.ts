@@ -29,13 +29,16 @@ export function getErrorKind(error: unknown): ApiErrorKind {
   return error instanceof ApiError ? error.kind : 'server';
 }
 
-function classifyFailure(error: unknown): ApiErrorKind {
+function classifyFailure(error: unknown, elapsedMs: number): ApiErrorKind {
   if (!isAxiosError(error)) {
     return 'server';
   }
-  switch (error.response?.status) {
-    case undefined:
-      return error.code === 'ETIMEDOUT' ? 'timeout' : 'offline';
+  if (!error.response) {
+    // React Native on Android reports an expired `timeout` as a network error.
+    const hasExpired = elapsedMs >= (error.config?.timeout ?? DEFAULT_TIMEOUT_MS);
+    return error.code === 'ETIMEDOUT' || hasExpired ? 'timeout' : 'offline';
+  }
+  switch (error.response.status) {
     case 404:
       return 'notFound';
     case 429:
@@ -50,8 +53,10 @@ export async function requestJson<Body>(
   schema: v.GenericSchema<unknown, Body>,
   config: AxiosRequestConfig,
 ): Promise<Body> {
+  const startTime = performance.now();
   const response = await httpClient.request<unknown>(config).catch((error: unknown) => {
-    throw new ApiError(classifyFailure(error), `Request to ${config.url} failed: ${error}`);
+    const kind = classifyFailure(error, performance.now() - startTime);
+    throw new ApiError(kind, `Request to ${config.url} failed: ${error}`);
   });
   const result = v.safeParse(schema, response.data, { abortEarly: true });
   if (!result.success) {
