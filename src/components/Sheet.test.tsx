@@ -6,6 +6,7 @@ import { renderComponent } from '@/testing/renderApp';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { SheetUnderlay } from './SheetUnderlay';
 
 function SheetExample({ onClose }: { onClose: () => void }) {
   const [isVisible, setIsVisible] = useState(false);
@@ -38,4 +39,19 @@ test('the Android back action asks to close the sheet', async () => {
   const [listener] = jest.mocked(adapters.systemUi.subscribeToBackAction).mock.lastCall!;
   act(listener);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('screen readers reach only the topmost sheet', async () => {
+  await renderComponent(
+    <SheetUnderlay>
+      <AppText>Screen</AppText>
+      <Sheet isVisible title="Lower sheet" onClose={jest.fn()}>
+        <SheetExample onClose={jest.fn()} />
+      </Sheet>
+    </SheetUnderlay>,
+  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
+  await screen.findByText('Content');
+  expect(screen.queryByText('Screen')).toBeNull();
+  expect(screen.queryByText('Lower sheet')).toBeNull();
 });

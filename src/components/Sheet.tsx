@@ -6,16 +6,18 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackAction } from '@/hooks/useBackAction';
+import { registerSheet } from '@/stores/sheetStore';
 import { createThemedStyles, radii, spacing } from '@/themes';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetUnderlay } from './SheetUnderlay';
 
 const MAX_SHEET_WIDTH = 560;
 
@@ -57,8 +59,10 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const sheetId = useId();
 
   useBackAction(isVisible, onClose);
+  useEffect(() => (isVisible ? registerSheet(sheetId) : undefined), [isVisible, sheetId]);
 
   useEffect(() => {
     if (isVisible) {
@@ -92,7 +96,8 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <SheetUnderlay
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -112,7 +117,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             />
           </View>
           {children}
-        </View>
+        </SheetUnderlay>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -3,7 +3,9 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SheetUnderlay } from '@/components/SheetUnderlay';
 import { AssistantScreen } from '@/features/assistant/AssistantScreen';
 import { BookDetailScreen } from '@/features/books/BookDetailScreen';
 import { BooksScreen } from '@/features/books/BooksScreen';
@@ -56,19 +58,23 @@ export function AppNavigator(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
-          <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
-          <Stack.Screen
-            name="SharedCourse"
-            component={SharedCourseScreen}
-            getId={({ params }) => params.shareId}
-          />
-          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
-          <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
-        </Stack.Navigator>
+        <SheetUnderlay style={styles.screens}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+            <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
+            <Stack.Screen
+              name="SharedCourse"
+              component={SharedCourseScreen}
+              getId={({ params }) => params.shareId}
+            />
+            <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+            <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
+          </Stack.Navigator>
+        </SheetUnderlay>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });
