@@ -14,6 +14,7 @@ export interface AppTextProps extends TextProps {
   color?: keyof ThemeColors;
   /** Gives digits equal widths, for times and counts. */
   isTabular?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 const TABULAR_STYLE = { fontVariant: ['tabular-nums' as const] };
@@ -41,6 +42,8 @@ export function AppText({
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
+      // Unlike `View`, `Text` does not convert `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       {...textProps}
       style={[
         getTextStyle(variant, getPlainText(children)),
