@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePaneLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/themes';
@@ -16,10 +17,16 @@ interface TwoPaneProps extends PropsWithChildren {
 export function TwoPane({ children, detail, emptyDetail }: TwoPaneProps): ReactElement {
   const styles = useStyles();
   const { isWide, listPaneWidth } = usePaneLayout();
+  const insets = useSafeAreaInsets();
+  // Clears a cutout or navigation bar in landscape. Absolutely positioned children ignore it.
+  const sideInsets = { paddingLeft: insets.left, paddingRight: isWide ? 0 : insets.right };
 
   return (
     <View style={styles.row}>
-      <View style={[styles.listPane, isWide ? { width: listPaneWidth } : styles.fill]}>
+      <View
+        testID="list-pane"
+        style={[styles.listPane, sideInsets, isWide ? { width: listPaneWidth } : styles.fill]}
+      >
         {children}
       </View>
       {isWide && (

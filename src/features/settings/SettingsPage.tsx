@@ -11,15 +11,20 @@ import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, MAX_CONTENT_WIDTH, spacin
 import { ContactForm } from './components/ContactForm';
 import { CreditList } from './components/CreditList';
 
-type SettingsPageProps = RootParamList['SettingsPage'] & { onClose: () => void };
+type SettingsPageProps = RootParamList['SettingsPage'] & {
+  /** In the right pane, the window's left inset does not apply. */
+  isInPane?: boolean;
+  onClose: () => void;
+};
 
-export function SettingsPage({ page, onClose }: SettingsPageProps): ReactElement {
+export function SettingsPage({ page, isInPane = false, onClose }: SettingsPageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation('settings');
+  const sideInsets = { paddingLeft: isInPane ? 0 : insets.left, paddingRight: insets.right };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, sideInsets]}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <BackButton onPress={onClose} />
         <AppText

@@ -39,7 +39,9 @@ export function SettingsScreen(): ReactElement {
   return (
     <TwoPane
       detail={
-        selection && <SettingsPage key={selection.page} {...selection} onClose={closeDetail} />
+        selection && (
+          <SettingsPage key={selection.page} {...selection} isInPane onClose={closeDetail} />
+        )
       }
       emptyDetail={{ illustration: 'library', message: t('emptyPane') }}
     >
