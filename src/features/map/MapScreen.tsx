@@ -42,7 +42,8 @@ export function MapScreen(): ReactElement {
         message: t('emptyDetail.message'),
       }}
     >
-      <View aria-hidden={isSearchOpen} style={StyleSheet.absoluteFill}>
+      {/* A collapsable view would detach the native map each time `aria-hidden` changes. */}
+      <View aria-hidden={isSearchOpen} collapsable={false} style={StyleSheet.absoluteFill}>
         <LibraryMap
           ref={mapRef}
           camera={viewport.camera}
