@@ -105,6 +105,12 @@ test('without a mail account, the message can be copied', async () => {
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^Closed at five/));
 });
 
+test('without CONTACT_EMAIL, the fallback offers no address to copy', async () => {
+  await sendContactMessage('Closed at five', 'unavailable');
+  await screen.findByRole('button', { name: 'Copy message' });
+  expect(screen.queryByRole('button', { name: 'Copy address' })).toBeNull();
+});
+
 test('a credit opens its source', async () => {
   const { adapters } = await openSettings();
   await pressButton('Credits and licences');

@@ -9,6 +9,7 @@ import { Sheet, type SheetProps } from '@/components/Sheet';
 import { showToast } from '@/stores/toastStore';
 
 interface MailFallbackSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+  /** Empty in a development build without CONTACT_EMAIL. */
   recipient: string;
   body: string;
 }
@@ -28,11 +29,15 @@ export function MailFallbackSheet({
   return (
     <Sheet title={t('title')} {...sheetProps}>
       <AppText color="textMuted">{t('message')}</AppText>
-      <AppText variant="lead" selectable>
-        {recipient}
-      </AppText>
+      {recipient !== '' && (
+        <AppText variant="lead" selectable>
+          {recipient}
+        </AppText>
+      )}
       <Button icon={Copy01Icon} label={t('copyMessage')} onPress={() => copyText(body)} />
-      <Button variant="secondary" label={t('copyAddress')} onPress={() => copyText(recipient)} />
+      {recipient !== '' && (
+        <Button variant="secondary" label={t('copyAddress')} onPress={() => copyText(recipient)} />
+      )}
     </Sheet>
   );
 }
