@@ -11,6 +11,7 @@ import { ToastHost } from '@/components/ToastHost';
 import { useLanguageSync } from '@/i18n/useLanguageSync';
 import { createAppQueryClient } from '@/queries/queryClient';
 import { startClock } from '@/stores/clockStore';
+import { useLaunchStore } from '@/stores/launchStore';
 import { connectStorage } from '@/stores/persistedStore';
 import { ThemeProvider } from '@/themes/ThemeProvider';
 
@@ -28,6 +29,7 @@ export function AppProviders({
   const [queryClient] = useState(() => {
     connectStorage(adapters.storage);
     setApiUrl(apiUrl);
+    useLaunchStore.setState({ hasHandledLaunchUrl: false });
     return createAppQueryClient(adapters.network);
   });
   useLanguageSync();

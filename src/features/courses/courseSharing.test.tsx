@@ -89,6 +89,22 @@ describe('sending', () => {
 });
 
 describe('receiving', () => {
+  test('a new Android activity in the same runtime opens its launch URL', async () => {
+    const getInitialUrl = jest.fn().mockResolvedValue(null);
+    const options = {
+      adapters: { linking: { ...createFakeAdapters().linking, getInitialUrl } },
+      api: { 'GET /courses/id1': { body: createCourse() } },
+    };
+    await renderApp(options);
+    screen.unmount();
+
+    getInitialUrl.mockResolvedValue('chaekgil://c/id1');
+    await renderApp(options);
+    await flushTimers();
+
+    expect(screen.getByRole('button', { name: 'Save copy' })).toBeOnTheScreen();
+  });
+
   test('Save copy stores a course with a new id and no link', async () => {
     await launchFromLink({ body: createCourse({ shareId: 'id1' }) });
 

@@ -3,11 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/adapters/context';
-import type { LinkingAdapter } from '@/adapters/types';
 import { parseShareId } from '@/domain/courseLink';
-
-/** The error boundary mounts navigation again, which must not reopen the launch URL. */
-const adaptersWithHandledLaunch = new WeakSet<LinkingAdapter>();
+import { useLaunchStore } from '@/stores/launchStore';
 
 /** Opens a shared course when its link launches the app or arrives while it runs. */
 export function useShareLinks(): void {
@@ -24,8 +21,9 @@ export function useShareLinks(): void {
   });
 
   useEffect(() => {
-    if (!adaptersWithHandledLaunch.has(linking)) {
-      adaptersWithHandledLaunch.add(linking);
+    // The error boundary mounts navigation again, which must not reopen the launch URL.
+    if (!useLaunchStore.getState().hasHandledLaunchUrl) {
+      useLaunchStore.setState({ hasHandledLaunchUrl: true });
       void linking.getInitialUrl().then((url) => openUrl(url));
     }
     return linking.subscribe((url) => openUrl(url));
