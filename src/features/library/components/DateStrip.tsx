@@ -1,12 +1,4 @@
-import {
-  memo,
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { addDays, type IsoDate } from '@/domain/koreanTime';
@@ -40,11 +32,8 @@ interface DateStripProps {
   onSelect: (date: IsoDate | null) => void;
 }
 
-export const DateStrip = memo(function DateStrip({
-  library,
-  selectedDate,
-  onSelect,
-}: DateStripProps): ReactElement {
+/** Not memoized: React 19.2 never updates a `useEffectEvent` callback inside `memo`. */
+export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): ReactElement {
   const { t } = useLibraryText();
   const { publicHolidays } = useDataset();
   const today = useToday();
@@ -91,7 +80,7 @@ export const DateStrip = memo(function DateStrip({
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PADDING },
