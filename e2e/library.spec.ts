@@ -6,7 +6,7 @@ import {
   servePictures,
 } from './support/libraryDetail';
 
-const SAMPLE_EVENT_TITLE = '[예시] 해 질 녘 가야금';
+const SAMPLE_EVENT_TITLE = '[샘플] 해 질 녘 가야금';
 
 test('acceptance check 9: Directions opens the web fallback when no map app is installed', async ({
   page,
@@ -87,7 +87,7 @@ test('an event from See all leads to walking directions', async ({ page, fakeSer
     .click();
 
   const picker = page.getByRole('dialog', { name: 'Directions' });
-  await expect(picker).toContainText('예시 소극장');
+  await expect(picker).toContainText('샘플 소극장');
   await expect(picker.getByRole('radio', { name: 'Walk' })).toBeChecked();
 });
 

@@ -3,18 +3,18 @@ import type { NearbyEvent } from '../../src/domain/nearbyEvent';
 
 /** Start and end are days from today. */
 const SAMPLES = [
-  { title: '[예시] 먹과 종이, 편지의 백 년', kind: 'exhibition', start: -20, end: 45 },
-  { title: '[예시] 해 질 녘 가야금', kind: 'performance', start: 2, end: 2 },
-  { title: '[예시] 그림책 원화전', kind: 'exhibition', start: 5, end: 30 },
+  { title: '[샘플] 먹과 종이, 편지의 백 년', kind: 'exhibition', start: -20, end: 45 },
+  { title: '[샘플] 해 질 녘 가야금', kind: 'performance', start: 2, end: 2 },
+  { title: '[샘플] 그림책 원화전', kind: 'exhibition', start: 5, end: 30 },
   {
-    title: '[예시] 온 가족이 함께 보는 겨울 인형극, 눈사람의 긴 여행',
+    title: '[샘플] 온 가족이 함께 보는 겨울 인형극, 눈사람의 긴 여행',
     kind: 'performance',
     start: -3,
     end: 3,
   },
-  { title: '[예시] 골목 사진전', kind: 'exhibition', start: -10, end: 8 },
-  { title: '[예시] 현악 사중주의 밤', kind: 'performance', start: 9, end: 10 },
-  { title: '[예시] 활자와 인쇄', kind: 'exhibition', start: 20, end: 400 },
+  { title: '[샘플] 골목 사진전', kind: 'exhibition', start: -10, end: 8 },
+  { title: '[샘플] 현악 사중주의 밤', kind: 'performance', start: 9, end: 10 },
+  { title: '[샘플] 활자와 인쇄', kind: 'exhibition', start: 20, end: 400 },
 ] as const;
 
 export function createSampleEvents(today: IsoDate = getKoreanDate(new Date())): NearbyEvent[] {
@@ -22,7 +22,7 @@ export function createSampleEvents(today: IsoDate = getKoreanDate(new Date())): 
     id: `sample-event-${index}`,
     title,
     kind,
-    venue: kind === 'exhibition' ? '예시 미술관' : '예시 소극장',
+    venue: kind === 'exhibition' ? '샘플 미술관' : '샘플 소극장',
     lat: 37.58,
     lng: 126.97,
     startDate: addDays(today, start),

@@ -28,12 +28,12 @@ const EVENTS = createSampleEvents(TODAY);
 
 const PROGRAMS: Program[] = [
   createProgram({
-    title: { ko: '[예시] 겨울 시 읽기 모임', en: '[Sample] Winter poetry circle' },
+    title: { ko: '[샘플] 겨울 시 읽기 모임', en: '[Sample] Winter poetry circle' },
     schedule: '매주 토요일 14:00–16:00',
     signUpUrl: 'https://example.org/sign-up',
   }),
   createProgram({
-    title: { ko: '[예시] 그림책으로 여는 아침' },
+    title: { ko: '[샘플] 그림책으로 여는 아침' },
     startDate: '2027-01-23',
     endDate: '2027-01-23',
     audience: 'child',

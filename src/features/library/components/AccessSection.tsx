@@ -1,4 +1,4 @@
-import Bus01Icon from '@hugeicons/core-free-icons/Bus01Icon';
+import Bus03Icon from '@hugeicons/core-free-icons/Bus03Icon';
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
 import * as Clipboard from 'expo-clipboard';
 import { memo, type ReactElement } from 'react';
@@ -59,7 +59,7 @@ export const AccessSection = memo(function AccessSection({
           ))}
         </View>
       ) : (
-        <IconLine glyph={Bus01Icon}>
+        <IconLine glyph={Bus03Icon}>
           <AppText color="textMuted">{t('access.noStops')}</AppText>
         </IconLine>
       )}

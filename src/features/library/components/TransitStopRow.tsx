@@ -1,4 +1,4 @@
-import Bus01Icon from '@hugeicons/core-free-icons/Bus01Icon';
+import Bus03Icon from '@hugeicons/core-free-icons/Bus03Icon';
 import Train01Icon from '@hugeicons/core-free-icons/Train01Icon';
 import WalkingIcon from '@hugeicons/core-free-icons/WalkingIcon';
 import type { ReactElement } from 'react';
@@ -40,7 +40,7 @@ export function TransitStopRow({ stop, region }: TransitStopRowProps): ReactElem
 
   return (
     <View role="listitem" style={styles.row}>
-      <Icon glyph={stop.mode === 'bus' ? Bus01Icon : Train01Icon} size={22} color="textMuted" />
+      <Icon glyph={stop.mode === 'bus' ? Bus03Icon : Train01Icon} size={22} color="textMuted" />
       <View style={styles.content}>
         <View accessible aria-label={accessibilityLabel} style={styles.heading}>
           <View style={styles.names}>
