@@ -4,7 +4,7 @@ import type { Fault } from '../../dev/fakeServer/fakeServer';
 import { createSampleEvents } from '../../dev/fakeServer/sampleEvents';
 import type { Program } from '../../src/domain/library';
 import { createProgram } from '../../src/testing/activityFactories';
-import { dataset } from '../support/app';
+import { dataset, expect } from '../support/app';
 import { captureState } from '../support/captureState';
 import {
   BASE_LIBRARY,
@@ -98,6 +98,13 @@ function chooseDate(page: Page, dayOffset: number) {
   return page.getByTestId('status-card').getByRole('radio').nth(dayOffset).click();
 }
 
+async function waitForSheet(page: Page) {
+  const title = page.getByRole('dialog').getByRole('heading');
+  await expect(title).toBeInViewport({ ratio: 1 });
+  // A trial action waits until the element has stopped moving.
+  await title.hover({ trial: true });
+}
+
 const STATES: Record<string, StateOptions> = {
   open: {},
   'closed-today': { time: '2027-01-18 11:00', library: { kindTags: ['music', 'landmark'] } },
@@ -155,11 +162,13 @@ captureState('library-date-activities', async (context) => {
 captureState('library-program-sheet', async (context) => {
   await openState(context, { section: 'programs' });
   await context.page.getByTestId('programs').getByRole('button').first().click();
+  await waitForSheet(context.page);
 });
 
 captureState('library-event-sheet', async (context) => {
   await openState(context, { section: 'events' });
   await context.page.getByRole('button', { name: EVENTS[0].title }).click();
+  await waitForSheet(context.page);
 });
 
 captureState('library-event-list', async (context) => {
@@ -167,9 +176,11 @@ captureState('library-event-list', async (context) => {
   await context.page
     .getByRole('button', { name: context.t('library:seeAll', { count: EVENTS.length }) })
     .click();
+  await waitForSheet(context.page);
 });
 
 captureState('library-directions', async (context) => {
   await openState(context, { schemes: ['kakaomap'] });
   await context.page.getByRole('button', { name: context.t('library:actions.directions') }).click();
+  await waitForSheet(context.page);
 });
