@@ -13,6 +13,12 @@ export function createFakeStorage(states: Record<string, unknown> = {}): Storage
   };
 }
 
+export function failStorageWrites({ storage }: Adapters) {
+  jest.spyOn(storage, 'setItem').mockImplementation(() => {
+    throw new Error('No space left on device.');
+  });
+}
+
 export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
     MapView: FakeMapView,

@@ -4,6 +4,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { clearMessages } from '@/stores/chatStore';
 import { createChatMessage } from '@/testing/chatFactories';
 import { createLibrary } from '@/testing/factories';
+import { failStorageWrites } from '@/testing/fakeAdapters';
 import type { ApiRoutes } from '@/testing/fakeApi';
 import { renderApp } from '@/testing/renderApp';
 
@@ -247,9 +248,7 @@ describe('failures', () => {
 
   it('keeps the typed text when storage is full', async () => {
     const { adapters } = await openAssistant(createAnswer());
-    jest.spyOn(adapters.storage, 'setItem').mockImplementation(() => {
-      throw new Error('No space left on device.');
-    });
+    failStorageWrites(adapters);
 
     await askQuestion('Keep me');
 

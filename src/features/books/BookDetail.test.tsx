@@ -79,7 +79,7 @@ it.each([
 
 it.each([
   ['Title copied', async () => true],
-  ['Couldn’t copy the title', () => Promise.reject(new Error('Clipboard is unavailable.'))],
+  ['Couldn’t copy', () => Promise.reject(new Error('Clipboard is unavailable.'))],
 ])('reports "%s" after copying the title', async (message, setString) => {
   jest.mocked(Clipboard.setStringAsync).mockImplementation(setString);
   await renderBook({ title: 'Moon', holdingLibraryIds: [] });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TwoPane } from '@/components/TwoPane';
 import { LibraryDetail } from '@/features/library/LibraryDetail';
 import { useBackAction } from '@/hooks/useBackAction';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { setBookRegion } from '@/stores/bookFilterStore';
 
 import { BookDetail } from './BookDetail';
@@ -14,6 +15,7 @@ import { useBooksScreen } from './hooks/useBooksScreen';
 
 export function BooksScreen(): ReactElement {
   const { t } = useTranslation('books');
+  const runWrite = useStorageWrite();
   const screen = useBooksScreen();
   const { selection, libraryId, setLibraryId } = screen;
   const closeLibrary = (): void => setLibraryId(null);
@@ -54,7 +56,7 @@ export function BooksScreen(): ReactElement {
       <RegionSheet
         isVisible={screen.isRegionSheetVisible}
         selectedRegion={screen.filter.region}
-        onSelect={setBookRegion}
+        onSelect={(region) => runWrite(() => setBookRegion(region))}
         onClose={() => screen.setIsRegionSheetVisible(false)}
       />
     </TwoPane>

@@ -4,6 +4,7 @@ import { getCourse } from '@/stores/courseStore';
 import { createCourse, createPlace, createRoute, createStops } from '@/testing/courseFactories';
 import { flushTimers, pressButton, renderEditor } from '@/testing/courseScreens';
 import { createLibrary } from '@/testing/factories';
+import { failStorageWrites } from '@/testing/fakeAdapters';
 
 const CLOSED_ON_MONDAYS = {
   libraries: [createLibrary({ closingRules: [{ type: 'weekly', weekday: 1 }] })],
@@ -216,9 +217,7 @@ describe('leaving', () => {
   test('a failed save is reported and keeps the edit', async () => {
     const { adapters } = await renderEditor(createCourse());
     typeTitle('Edited');
-    jest.spyOn(adapters.storage, 'setItem').mockImplementation(() => {
-      throw new Error('The disk is full.');
-    });
+    failStorageWrites(adapters);
 
     await pressButton('Save');
 

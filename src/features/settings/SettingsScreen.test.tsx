@@ -4,10 +4,13 @@ import * as Clipboard from 'expo-clipboard';
 import { addQuestion, useChatStore } from '@/stores/chatStore';
 import { useContactDraftStore } from '@/stores/contactDraftStore';
 import { createDataset } from '@/testing/factories';
+import { failStorageWrites } from '@/testing/fakeAdapters';
 import { stubApi } from '@/testing/fakeApi';
 import { renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-clipboard');
+
+beforeEach(() => jest.mocked(Clipboard.setStringAsync).mockResolvedValue(true));
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   const result = await renderApp(options);
@@ -105,6 +108,13 @@ test('without a mail account, the message can be copied', async () => {
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^Closed at five/));
 });
 
+test('a failed copy is not reported as copied', async () => {
+  jest.mocked(Clipboard.setStringAsync).mockResolvedValue(false);
+  await sendContactMessage('Closed at five', 'unavailable');
+  await pressButton('Copy message');
+  expect(screen.getByText('Couldn’t copy')).toBeOnTheScreen();
+});
+
 test('without CONTACT_EMAIL, the fallback offers no address to copy', async () => {
   await sendContactMessage('Closed at five', 'unavailable');
   await screen.findByRole('button', { name: 'Copy message' });
@@ -116,4 +126,37 @@ test('a credit opens its source', async () => {
   await pressButton('Credits and licences');
   fireEvent.press(screen.getByRole('link', { name: /OpenStreetMap contributors/ }));
   expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
+});
+
+describe('when storage is full', () => {
+  const STORAGE_ERROR = 'Couldn’t save. Check your device’s storage.';
+
+  test('choosing a theme reports the failure', async () => {
+    failStorageWrites((await openSettings()).adapters);
+    fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    expect(screen.getByText(STORAGE_ERROR)).toBeOnTheScreen();
+  });
+
+  test('choosing a language reports the failure', async () => {
+    failStorageWrites((await openSettings()).adapters);
+    await pressButton(/Language/);
+    fireEvent.press(await screen.findByRole('radio', { name: '한국어' }));
+    expect(screen.getByText(STORAGE_ERROR)).toBeOnTheScreen();
+  });
+
+  test('Clear chat reports the failure', async () => {
+    const { adapters } = await openSettings();
+    act(() => void addQuestion('Hello'));
+    failStorageWrites(adapters);
+    await pressButton(/Clear chat/);
+    await pressButton('Clear all');
+    expect(screen.getByText(STORAGE_ERROR)).toBeOnTheScreen();
+  });
+
+  test('typing a message reports the failure', async () => {
+    failStorageWrites((await openSettings()).adapters);
+    await pressButton('Contact us');
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Closed at five');
+    expect(screen.getByText(STORAGE_ERROR)).toBeOnTheScreen();
+  });
 });

@@ -7,6 +7,7 @@ import { Chip } from '@/components/Chip';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { AGE_GROUPS, type BookFilter, type BookRanking } from '@/domain/books';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { setBookAgeGroup } from '@/stores/bookFilterStore';
 import { useToday } from '@/stores/clockStore';
 import { spacing } from '@/themes';
@@ -25,6 +26,7 @@ export function RankingHeader({
   onChooseRegion,
 }: RankingHeaderProps): ReactElement {
   const { t } = useTranslation(['books', 'common']);
+  const runWrite = useStorageWrite();
   const regionName = t(`common:regions.${filter.region}`);
 
   return (
@@ -50,7 +52,7 @@ export function RankingHeader({
         }))}
         value={filter.ageGroup}
         style={styles.ageGroups}
-        onChange={setBookAgeGroup}
+        onChange={(ageGroup) => runWrite(() => setBookAgeGroup(ageGroup))}
       />
     </>
   );

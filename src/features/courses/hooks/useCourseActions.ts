@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Course, CourseContent } from '@/domain/course';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { deleteCourse, putCourse, saveCourse } from '@/stores/courseStore';
-import { showToast, type Toast } from '@/stores/toastStore';
 
 /** Each action shows its outcome in a toast, and returns whether the write succeeded. */
 export interface CourseActions {
@@ -12,19 +12,7 @@ export interface CourseActions {
 
 export function useCourseActions(): CourseActions {
   const { t } = useTranslation(['courses', 'common']);
-
-  function runWrite(write: () => void, successToast?: Toast): boolean {
-    try {
-      write();
-    } catch {
-      showToast({ message: t('storageError') });
-      return false;
-    }
-    if (successToast) {
-      showToast(successToast);
-    }
-    return true;
-  }
+  const runWrite = useStorageWrite();
 
   return {
     saveWithToast: (courseId, content) =>

@@ -1,6 +1,5 @@
 import Bus03Icon from '@hugeicons/core-free-icons/Bus03Icon';
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
-import * as Clipboard from 'expo-clipboard';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import type { Library } from '@/domain/library';
-import { showToast } from '@/stores/toastStore';
+import { useCopyText } from '@/hooks/useCopyText';
 import { spacing } from '@/themes';
 
 import { useLibraryText } from '../hooks/useLibraryText';
@@ -25,11 +24,7 @@ export const AccessSection = memo(function AccessSection({
   const { t, localize } = useLibraryText();
   const { addressI18n, transitStops, region } = library;
   const address = localize(addressI18n);
-
-  async function copyAddress(): Promise<void> {
-    const isCopied = await Clipboard.setStringAsync(addressI18n.ko).catch(() => false);
-    showToast({ message: t(isCopied ? 'access.copied' : 'access.copyFailed') });
-  }
+  const copyText = useCopyText();
 
   return (
     <Section testID="access" title={t('access.title')}>
@@ -48,7 +43,7 @@ export const AccessSection = memo(function AccessSection({
             icon={Copy01Icon}
             label={t('access.copyAddress')}
             color="primary"
-            onPress={copyAddress}
+            onPress={() => copyText(addressI18n.ko, t('access.copied'))}
           />
         </View>
       </Card>

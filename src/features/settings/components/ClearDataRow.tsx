@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { IconGlyph } from '@/components/Icon';
-import { showToast } from '@/stores/toastStore';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 
 import { SettingsRow } from './SettingsRow';
 
@@ -16,6 +16,7 @@ interface ClearDataRowProps {
 
 export function ClearDataRow({ kind, icon, itemCount, onClear }: ClearDataRowProps): ReactElement {
   const { t } = useTranslation('settings');
+  const runWrite = useStorageWrite();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -35,9 +36,8 @@ export function ClearDataRow({ kind, icon, itemCount, onClear }: ClearDataRowPro
         confirmLabel={t(`${kind}.confirm`)}
         onClose={() => setIsConfirming(false)}
         onConfirm={() => {
-          onClear();
           setIsConfirming(false);
-          showToast({ message: t(`${kind}.done`) });
+          runWrite(onClear, { message: t(`${kind}.done`) });
         }}
       />
     </>

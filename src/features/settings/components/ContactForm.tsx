@@ -35,7 +35,7 @@ export function ContactForm(): ReactElement {
               role="radio"
               label={t(`topics.${topic}`)}
               isSelected={topic === draft.topic}
-              onPress={() => useContactDraftStore.setState({ topic })}
+              onPress={() => form.updateDraft({ topic })}
             />
           ))}
         </View>
@@ -61,7 +61,7 @@ export function ContactForm(): ReactElement {
             styles.input,
             form.isMessageMissing && styles.invalidInput,
           ]}
-          onChangeText={(message) => useContactDraftStore.setState({ message })}
+          onChangeText={(message) => form.updateDraft({ message })}
         />
         {form.isMessageMissing && (
           <AppText role="alert" variant="caption" color="statusClosed">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/Sheet';
 import { LANGUAGE_PREFERENCES } from '@/domain/preferences';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { setLanguagePreference, usePreferencesStore } from '@/stores/preferencesStore';
 
 import { SettingsGroup } from './SettingsGroup';
@@ -12,6 +13,7 @@ import { SettingsRow } from './SettingsRow';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation('settings');
+  const runWrite = useStorageWrite();
   const preference = usePreferencesStore((state) => state.language);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -39,7 +41,7 @@ export function LanguageRow(): ReactElement {
               isHighlighted={option === preference}
               trailingIcon={option === preference ? Tick02Icon : null}
               onPress={() => {
-                setLanguagePreference(option);
+                runWrite(() => setLanguagePreference(option));
                 setIsPickerVisible(false);
               }}
             />

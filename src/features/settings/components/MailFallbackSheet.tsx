@@ -1,12 +1,11 @@
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
-import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Sheet, type SheetProps } from '@/components/Sheet';
-import { showToast } from '@/stores/toastStore';
+import { useCopyText } from '@/hooks/useCopyText';
 
 interface MailFallbackSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   /** Empty in a development build without CONTACT_EMAIL. */
@@ -20,11 +19,7 @@ export function MailFallbackSheet({
   ...sheetProps
 }: MailFallbackSheetProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'contact.fallback' });
-
-  async function copyText(text: string): Promise<void> {
-    await Clipboard.setStringAsync(text);
-    showToast({ message: t('copied') });
-  }
+  const copyText = useCopyText();
 
   return (
     <Sheet title={t('title')} {...sheetProps}>
@@ -34,9 +29,17 @@ export function MailFallbackSheet({
           {recipient}
         </AppText>
       )}
-      <Button icon={Copy01Icon} label={t('copyMessage')} onPress={() => copyText(body)} />
+      <Button
+        icon={Copy01Icon}
+        label={t('copyMessage')}
+        onPress={() => copyText(body, t('copied'))}
+      />
       {recipient !== '' && (
-        <Button variant="secondary" label={t('copyAddress')} onPress={() => copyText(recipient)} />
+        <Button
+          variant="secondary"
+          label={t('copyAddress')}
+          onPress={() => copyText(recipient, t('copied'))}
+        />
       )}
     </Sheet>
   );

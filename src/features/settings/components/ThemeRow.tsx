@@ -7,11 +7,13 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { THEME_PREFERENCES } from '@/domain/preferences';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { setThemePreference, usePreferencesStore } from '@/stores/preferencesStore';
 import { spacing } from '@/themes';
 
 export function ThemeRow(): ReactElement {
   const { t } = useTranslation('settings');
+  const runWrite = useStorageWrite();
   const preference = usePreferencesStore((state) => state.theme);
 
   return (
@@ -24,7 +26,7 @@ export function ThemeRow(): ReactElement {
         label={t('theme.title')}
         segments={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
         value={preference}
-        onChange={setThemePreference}
+        onChange={(theme) => runWrite(() => setThemePreference(theme))}
       />
     </View>
   );

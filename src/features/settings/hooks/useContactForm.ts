@@ -3,22 +3,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/context';
-import { useContactDraftStore } from '@/stores/contactDraftStore';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
+import { type ContactDraft, useContactDraftStore } from '@/stores/contactDraftStore';
 import { useDataset } from '@/stores/datasetStore';
-import { showToast } from '@/stores/toastStore';
 
-interface ContactForm {
+interface ContactFormState {
   recipient: string;
   /** The message followed by the app and dataset versions. */
   body: string;
   isMessageMissing: boolean;
   isFallbackVisible: boolean;
+  updateDraft: (changes: Partial<ContactDraft>) => void;
   closeFallback: () => void;
   sendMessage: () => Promise<void>;
 }
 
-export function useContactForm(): ContactForm {
+export function useContactForm(): ContactFormState {
   const { t } = useTranslation('settings');
+  const runWrite = useStorageWrite();
   const { mail } = useAdapters();
   const { version } = useDataset();
   const { topic, message } = useContactDraftStore();
@@ -39,8 +41,9 @@ export function useContactForm(): ContactForm {
     const result = await mail.compose({ recipient, subject, body }).catch(() => 'unavailable');
     setIsFallbackVisible(result === 'unavailable');
     if (result === 'sent') {
-      useContactDraftStore.setState({ message: '' });
-      showToast({ message: t('contact.sent') });
+      runWrite(() => useContactDraftStore.setState({ message: '' }), {
+        message: t('contact.sent'),
+      });
     }
   }
 
@@ -49,6 +52,7 @@ export function useContactForm(): ContactForm {
     body,
     isMessageMissing: hasSubmitted && isEmpty,
     isFallbackVisible,
+    updateDraft: (changes) => runWrite(() => useContactDraftStore.setState(changes)),
     closeFallback: () => setIsFallbackVisible(false),
     sendMessage,
   };
