@@ -4,14 +4,14 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { useHasUnsavedChanges } from '@/stores/courseStore';
 
 import { CourseEditor } from './CourseEditor';
-import { useShowSavedCourse } from './hooks/useShowSavedCourse';
+import { useReturnToTabs } from './hooks/useReturnToTabs';
 
 export function CourseEditorScreen({
   navigation,
   route,
 }: RootScreenProps<'CourseEditor'>): ReactElement {
   const { courseId } = route.params;
-  const showSavedCourse = useShowSavedCourse();
+  const returnToTabs = useReturnToTabs();
   const hasUnsavedChanges = useHasUnsavedChanges(courseId);
 
   // usePreventRemove would also intercept the move into the right pane when the device unfolds.
@@ -25,7 +25,7 @@ export function CourseEditorScreen({
       key={courseId}
       courseId={courseId}
       onClose={navigation.goBack}
-      onSaved={() => showSavedCourse(courseId)}
+      onSaved={() => returnToTabs({ screen: 'Courses', params: { savedCourseId: courseId } })}
     />
   );
 }

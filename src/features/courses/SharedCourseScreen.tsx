@@ -15,7 +15,7 @@ import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/themes'
 
 import { SharedCourseView } from './components/SharedCourseView';
 import { useCourseActions } from './hooks/useCourseActions';
-import { useShowSavedCourse } from './hooks/useShowSavedCourse';
+import { useReturnToTabs } from './hooks/useReturnToTabs';
 
 function CourseSkeleton(): ReactElement {
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function SharedCourseScreen({
   const { t } = useTranslation('courses');
   const insets = useSafeAreaInsets();
   const { saveWithToast } = useCourseActions();
-  const showSavedCourse = useShowSavedCourse();
+  const returnToTabs = useReturnToTabs();
   const { data: content, error, isError, refetch } = useSharedCourse(route.params.shareId);
   const isExpired = isError && getErrorKind(error) === 'notFound';
   // One id for the screen's lifetime, so that a double tap saves one copy.
@@ -50,7 +50,10 @@ export function SharedCourseScreen({
       <SharedCourseView
         content={content}
         onClose={navigation.goBack}
-        onSaveCopy={() => saveWithToast(copyId, content) && showSavedCourse(copyId)}
+        onSaveCopy={() =>
+          saveWithToast(copyId, content) &&
+          returnToTabs({ screen: 'Courses', params: { savedCourseId: copyId } })
+        }
       />
     );
   }
@@ -68,7 +71,7 @@ export function SharedCourseScreen({
             message={t('shared.expiredMessage')}
             action={{
               label: t('list.emptyAction'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+              onPress: () => returnToTabs({ screen: 'Map' }),
             }}
             style={styles.state}
           />

@@ -134,4 +134,15 @@ describe('receiving', () => {
 
     expect(screen.getByLabelText('Course title')).toHaveDisplayValue('Edited');
   });
+
+  test('leaving an expired link returns to an editor that the link interrupted', async () => {
+    const api = { 'GET /courses/id1': { status: 404 } };
+    const { adapters } = await renderEditor(createCourse(), { api });
+    fireEvent.changeText(screen.getByLabelText('Course title'), 'Edited');
+
+    act(() => jest.mocked(adapters.linking.subscribe).mock.lastCall![0]('chaekgil://c/id1'));
+    await pressButton('Find a library');
+
+    expect(screen.getByLabelText('Course title')).toHaveDisplayValue('Edited');
+  });
 });
