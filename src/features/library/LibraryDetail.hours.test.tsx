@@ -98,6 +98,14 @@ describe('date strip', () => {
     expect(screen.getByTestId('selected-day')).toHaveTextContent('Sat, Jan 1610:00–17:00');
   });
 
+  it('says when the library opens after a chosen closing day', async () => {
+    await renderLibraryDetail({ library: { closingRules: [{ type: 'weekly', weekday: 6 }] } });
+
+    await pressControl('radio', /Jan 16/);
+
+    expect(screen.getByText('Closed every Saturday · Opens Sun 09:00')).toBeOnTheScreen();
+  });
+
   it('clears the choice when the chosen date is pressed again', async () => {
     await renderLibraryDetail({ date: '2027-01-16' });
 

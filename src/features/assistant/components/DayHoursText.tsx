@@ -6,6 +6,7 @@ import { STATUS_COLORS } from '@/components/statusColors';
 import { getDateParts, type IsoDate, toEpochDay } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
 import { getDaySchedule } from '@/domain/schedule';
+import { useNextOpening } from '@/hooks/useNextOpening';
 import { useOpenStatus } from '@/hooks/useOpenStatus';
 import { joinParts } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -21,6 +22,9 @@ export function DayHoursText({ library, date }: { library: Library; date: IsoDat
   const schedule = getDaySchedule(library, useDataset().publicHolidays, date);
   const status = useOpenStatus(library);
   const daysAhead = toEpochDay(date) - toEpochDay(useToday());
+  const hasClosed = daysAhead === 0 && status.state === 'afterClosing';
+  const isClosed = hasClosed || schedule.state === 'closed';
+  const nextOpening = useNextOpening(library, isClosed ? date : null);
 
   function formatDay(): string {
     if (daysAhead === 0) {
@@ -33,16 +37,16 @@ export function DayHoursText({ library, date }: { library: Library; date: IsoDat
   if (schedule.state !== 'open') {
     return (
       <AppText variant="captionStrong" color={STATUS_COLORS[schedule.state]}>
-        {joinParts(formatDay(), t(`common:status.${schedule.state}`))}
+        {joinParts(formatDay(), t(`common:status.${schedule.state}`), nextOpening)}
       </AppText>
     );
   }
-  const hasClosed = daysAhead === 0 && status.state === 'afterClosing';
   return (
     <AppText variant="captionStrong" color={STATUS_COLORS[hasClosed ? 'closed' : 'open']} isTabular>
       {joinParts(
         t('card.dayHours', { day: formatDay(), hours: formatHours(schedule.hours) }),
         hasClosed && t('card.closedNow'),
+        nextOpening,
       )}
     </AppText>
   );

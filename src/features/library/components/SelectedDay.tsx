@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
 import { getDaySchedule } from '@/domain/schedule';
+import { useNextOpening } from '@/hooks/useNextOpening';
 import { joinParts } from '@/i18n/formatters';
 import { useDataset } from '@/stores/datasetStore';
 import { createThemedStyles, radii, spacing } from '@/themes';
@@ -34,7 +35,8 @@ export function SelectedDay({
   const styles = useStyles();
   const { t, explainDay, formatDate, formatDayHours } = useLibraryText();
   const day = getDaySchedule(library, useDataset().publicHolidays, date);
-  const explanation = explainDay(day);
+  const nextOpening = useNextOpening(library, day.state === 'closed' ? date : null);
+  const explanation = joinParts(explainDay(day), nextOpening);
   const activitySummary = joinParts(
     programCount > 0 && t('dates.programCount', { count: programCount }),
     eventCount > 0 && t('dates.eventCount', { count: eventCount }),
@@ -53,7 +55,7 @@ export function SelectedDay({
           {formatDayHours(day)}
         </AppText>
       </LabelValueRow>
-      {explanation !== undefined && (
+      {explanation !== '' && (
         <AppText variant="caption" color="textMuted">
           {explanation}
         </AppText>
