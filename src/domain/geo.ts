@@ -3,6 +3,11 @@ export interface Coordinate {
   lng: number;
 }
 
+export interface ItemWithDistance<Item> {
+  item: Item;
+  distanceMeters: number;
+}
+
 const EARTH_RADIUS_METERS = 6_371_000;
 
 /** Seoul City Hall, where the map starts when the device location is not usable. */
@@ -41,7 +46,7 @@ export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
 export function sortByDistance<Item extends Coordinate>(
   items: readonly Item[],
   origin: Coordinate,
-): { item: Item; distanceMeters: number }[] {
+): ItemWithDistance<Item>[] {
   return items
     .map((item) => ({ item, distanceMeters: getDistanceMeters(origin, item) }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters);

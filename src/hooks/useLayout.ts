@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clampValue } from '@/domain/mercator';
 import { spacing } from '@/themes';
 
 const WIDE_MIN_WIDTH = 680;
@@ -20,7 +21,7 @@ export function usePaneLayout(): PaneLayout {
   const { width, height } = useWindowDimensions();
   const isWide = width >= WIDE_MIN_WIDTH && height >= WIDE_MIN_HEIGHT;
   const preferredWidth = Math.round(width * LIST_PANE.widthRatio);
-  const paneWidth = Math.min(Math.max(preferredWidth, LIST_PANE.minWidth), LIST_PANE.maxWidth);
+  const paneWidth = clampValue(preferredWidth, LIST_PANE.minWidth, LIST_PANE.maxWidth);
   return { isWide, listPaneWidth: isWide ? paneWidth : width };
 }
 

@@ -1,7 +1,8 @@
 import type { ChatMessage } from '@/domain/chat';
-import { type Coordinate, sortByDistance } from '@/domain/geo';
+import type { Coordinate } from '@/domain/geo';
 import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
+import { findLibrariesByIds } from '@/domain/libraryFilters';
 
 const COLLAPSED_CARD_COUNT = 5;
 
@@ -22,19 +23,6 @@ interface ThreadState {
   origin: Coordinate;
 }
 
-/** Returns the answer's libraries that are still in the catalog, nearest first. */
-export function sortAnswerLibraries(
-  answer: ChatMessage,
-  libraries: Library[],
-  origin: Coordinate,
-): { item: Library; distanceMeters: number }[] {
-  const libraryIds = new Set(answer.libraryIds);
-  return sortByDistance(
-    libraries.filter(({ id }) => libraryIds.has(id)),
-    origin,
-  );
-}
-
 function buildQuestionRows(message: ChatMessage, state: ThreadState): ThreadRow[] {
   const isPending = message.id === state.pendingQuestionId;
   // A stored "sending" status without a request in flight means that a restart interrupted it.
@@ -44,7 +32,7 @@ function buildQuestionRows(message: ChatMessage, state: ThreadState): ThreadRow[
 }
 
 function buildAnswerRows(answer: ChatMessage, state: ThreadState): ThreadRow[] {
-  const entries = sortAnswerLibraries(answer, state.libraries, state.origin);
+  const entries = findLibrariesByIds(state.libraries, answer.libraryIds, state.origin);
   const isExpanded = state.expandedAnswerIds.includes(answer.id);
   const rows: ThreadRow[] = [{ key: answer.id, type: 'answer', text: answer.text }];
 

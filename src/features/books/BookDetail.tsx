@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LibraryRow } from '@/components/LibraryRow';
 import { SectionTitle } from '@/components/SectionTitle';
+import { RowSeparator } from '@/components/Separator';
 import type { BookSelection } from '@/domain/books';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles, MAX_CONTENT_WIDTH, spacing } from '@/themes';
@@ -14,7 +15,6 @@ import { BookHero } from './components/BookHero';
 import { BookTopBar } from './components/BookTopBar';
 import { Footnote } from './components/Footnote';
 import { NoHolders } from './components/NoHolders';
-import { RowSeparator } from './components/RowSeparator';
 import { useHolders } from './hooks/useHolders';
 
 interface BookDetailProps {

@@ -11,6 +11,7 @@ import {
   findContextAnswer,
   isValidQuestion,
 } from '@/domain/chat';
+import { findLibrariesByIds } from '@/domain/libraryFilters';
 import { useFormatters } from '@/i18n/useFormatters';
 import {
   addAnswer,
@@ -24,7 +25,7 @@ import { useDataset } from '@/stores/datasetStore';
 import { useOrigin } from '@/stores/originStore';
 import { showToast } from '@/stores/toastStore';
 
-import { buildThreadRows, sortAnswerLibraries, type ThreadRow } from '../threadRows';
+import { buildThreadRows, type ThreadRow } from '../threadRows';
 
 export interface Chat {
   rows: ThreadRow[];
@@ -71,7 +72,8 @@ export function useChat(): Chat {
       deviceId: getDeviceId(),
       // In the order shown, so that "the second one" means the second card.
       contextLibraryIds:
-        context && sortAnswerLibraries(context, libraries, origin).map(({ item }) => item.id),
+        context &&
+        findLibrariesByIds(libraries, context.libraryIds, origin).map(({ item }) => item.id),
       contextTargetDate: contextDate && contextDate >= today ? contextDate : undefined,
     };
   }

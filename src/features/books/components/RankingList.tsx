@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RowSeparator } from '@/components/Separator';
 import type { BookFilter, BookRanking, PopularBook } from '@/domain/books';
 import { useFloatingBarClearance } from '@/hooks/useLayout';
 import { useIsOnline } from '@/queries/useIsOnline';
@@ -16,7 +17,6 @@ import { BookRow } from './BookRow';
 import { Footnote } from './Footnote';
 import { RankingHeader } from './RankingHeader';
 import { RankingPlaceholder } from './RankingPlaceholder';
-import { RowSeparator } from './RowSeparator';
 import { Shelf } from './Shelf';
 
 const INITIAL_ROW_COUNT = 6;

@@ -22,6 +22,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { IconGlyph } from '@/components/Icon';
 import type { Amenity, Library } from '@/domain/library';
+import { hasParking } from '@/domain/libraryFilters';
 import { spacing } from '@/themes';
 
 import { useLibraryText } from '../hooks/useLibraryText';
@@ -55,17 +56,16 @@ export const FacilitiesSection = memo(function FacilitiesSection({
 }): ReactElement {
   const { t } = useLibraryText();
   const { parking, amenities } = library;
-  const hasParking = parking === 'free' || parking === 'paid';
 
   return (
     <Section title={t('facilities.title')}>
       <View style={styles.grid}>
         <IconLine
           glyph={ParkingAreaSquareIcon}
-          color={hasParking ? 'primary' : 'textMuted'}
+          color={hasParking(library) ? 'primary' : 'textMuted'}
           style={styles.item}
         >
-          <AppText color={hasParking ? 'text' : 'textMuted'}>
+          <AppText color={hasParking(library) ? 'text' : 'textMuted'}>
             {t(`parking.${parking ?? 'unknown'}`)}
           </AppText>
         </IconLine>

@@ -12,7 +12,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { LibraryRow } from '@/components/LibraryRow';
-import { Separator } from '@/components/Separator';
+import { RowSeparator } from '@/components/Separator';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { StateView } from '@/components/StateView';
 import { Touchable } from '@/components/Touchable';
@@ -34,14 +34,6 @@ interface NearbySheetProps {
   selectedLibraryId: string | undefined;
   onLibraryPress: (libraryId: string) => void;
   onClearFilters: () => void;
-}
-
-function RowSeparator(): ReactElement {
-  return (
-    <View style={useStyles().separator}>
-      <Separator />
-    </View>
-  );
 }
 
 export const NearbySheet = memo(function NearbySheet({
@@ -168,6 +160,5 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   },
   title: { flex: 1 },
   expandButton: { alignItems: 'center', flexDirection: 'row', gap: 2 },
-  separator: { paddingHorizontal: spacing.screen },
   empty: { gap: spacing.xs, paddingVertical: 0 },
 }));
