@@ -1,3 +1,4 @@
+import { createCenteredBox, doBoxesOverlap } from './box';
 import { getStopCoordinate, type Stop } from './course';
 import { getPathMidpoint, type Leg } from './courseLegs';
 import type { Coordinate } from './geo';
@@ -24,37 +25,30 @@ const LABEL_OFFSETS: Point[] = [
 /** Leaves room for a label between two markers. */
 const STOP_SEPARATION_POINTS = 90;
 
-type Box = Point & Size;
-
-function areOverlapping(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2
-  );
-}
-
 /** Positions each leg's label clear of the markers at `zoom`. A label with no room is omitted. */
 export function positionLegLabels(
   stops: readonly Stop[],
   legs: readonly Leg[],
   zoom: number,
 ): { leg: Leg; coordinate: Coordinate }[] {
-  const occupiedBoxes: Box[] = stops.map((stop) => ({
-    ...projectCoordinate(getStopCoordinate(stop), zoom),
-    ...STOP_MARKER_SIZE,
-  }));
+  const occupiedBoxes = stops.map((stop) =>
+    createCenteredBox(projectCoordinate(getStopCoordinate(stop), zoom), STOP_MARKER_SIZE),
+  );
+  function hasRoomAt(center: Point): boolean {
+    const box = createCenteredBox(center, LABEL_SIZE);
+    return !occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox));
+  }
+
   return legs.flatMap((leg) => {
     const midpoint = projectCoordinate(getPathMidpoint(leg.path), zoom);
-    const freeBox = LABEL_OFFSETS.map(({ x, y }) => ({
-      x: midpoint.x + x,
-      y: midpoint.y + y,
-      ...LABEL_SIZE,
-    })).find((box) => !occupiedBoxes.some((occupiedBox) => areOverlapping(box, occupiedBox)));
-    if (!freeBox) {
+    const center = LABEL_OFFSETS.map(({ x, y }) => ({ x: midpoint.x + x, y: midpoint.y + y })).find(
+      hasRoomAt,
+    );
+    if (!center) {
       return [];
     }
-    occupiedBoxes.push(freeBox);
-    return [{ leg, coordinate: unprojectPoint(freeBox, zoom) }];
+    occupiedBoxes.push(createCenteredBox(center, LABEL_SIZE));
+    return [{ leg, coordinate: unprojectPoint(center, zoom) }];
   });
 }
 

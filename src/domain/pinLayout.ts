@@ -1,3 +1,4 @@
+import { type Box, doBoxesOverlap, moveBox } from './box';
 import { sortByDistance, type Coordinate } from './geo';
 import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './mapTiles';
 import { clampValue, projectCoordinate, unprojectPoint, type Point, type Size } from './mercator';
@@ -16,13 +17,6 @@ export interface LabelCandidate {
 
 interface Group<Item> extends Point {
   items: Item[];
-}
-
-interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
 }
 
 // All sizes are in points.
@@ -78,17 +72,6 @@ export function getExpansionZoom(items: readonly Coordinate[], zoom: number): nu
   return expansionZoom;
 }
 
-function moveBox({ left, top, right, bottom }: Box, { x, y }: Point): Box {
-  return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
-}
-
-function doBoxesIntersect(first: Box, second: Box): boolean {
-  return (
-    Math.max(first.left, second.left) < Math.min(first.right, second.right) &&
-    Math.max(first.top, second.top) < Math.min(first.bottom, second.bottom)
-  );
-}
-
 function estimateLabelBox(text: string): Box {
   const textWidth = [...text].reduce(
     (sum, character) => sum + (character < '\u1100' ? LABEL.narrowGlyph : LABEL.wideGlyph),
@@ -106,7 +89,7 @@ export function findVisibleLabels(candidates: readonly LabelCandidate[], zoom: n
     if (text === undefined) return false;
     const box = moveBox(estimateLabelBox(text), points[index]);
     const hasRoom = occupiedBoxes.every(
-      (other, otherIndex) => otherIndex === index || !doBoxesIntersect(box, other),
+      (other, otherIndex) => otherIndex === index || !doBoxesOverlap(box, other),
     );
     if (hasRoom) occupiedBoxes.push(box);
     return hasRoom;
