@@ -6,6 +6,7 @@ import { Document, visit } from 'yaml';
 
 import { getKoreanDate } from '../../src/domain/koreanTime';
 import type { Library } from '../../src/domain/library';
+import { readJson } from '../sources/sourceFiles';
 import { loadStations } from '../sources/stations';
 import { loadBusStops } from './busStops';
 import { EVENT_COLUMNS, pickEvents } from './events';
@@ -13,7 +14,6 @@ import { loadEvents } from './eventSources';
 import { pickPlaces, PLACE_COLUMNS } from './places';
 import { loadPlaces } from './placeSources';
 import { loadProgramListings, pickPrograms, PROGRAM_COLUMNS } from './programs';
-import { readJson } from './sourceFiles';
 import { pickBusStops, pickStations, type TransitEntry } from './transit';
 
 const DATASET_PATH = path.join(__dirname, '../../assets/data/dataset.json');

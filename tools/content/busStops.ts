@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import type { Coordinate } from '../../src/domain/geo';
 import type { Region } from '../../src/domain/library';
-import { groupBy } from '../gazetteer/place';
-import { parseCoordinate, readCsv, readJson } from './sourceFiles';
+import { groupBy } from '../sources/groupBy';
+import { parseCoordinate, readCsv, readJson } from '../sources/sourceFiles';
 
 /** One stop on one side of a street. */
 export interface BusStop extends Coordinate {

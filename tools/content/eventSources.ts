@@ -1,8 +1,7 @@
 import path from 'node:path';
 
-import { isWebUrl } from '../../src/domain/webUrl';
+import { cleanText, parseCoordinate, parseUrl, readJson } from '../sources/sourceFiles';
 import type { CulturalEvent } from './events';
-import { cleanText, parseCoordinate, readJson } from './sourceFiles';
 
 type SourceRow = Record<string, string>;
 
@@ -18,11 +17,6 @@ function getEventKind(category: string): CulturalEvent['kind'] | undefined {
 
 function parseDate(text: string): string {
   return text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-}
-
-export function parseUrl(text = ''): string | undefined {
-  const url = text.trim().replaceAll('&amp;', '&');
-  return isWebUrl(url) && !/\s/.test(url) ? url : undefined;
 }
 
 /** `row` has the keys of the Seoul file. Returns no event when its category is of neither kind. */

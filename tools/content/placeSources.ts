@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 
+import { cleanText, parseCoordinate, readCsv, readJson } from '../sources/sourceFiles';
 import type { OutingPlace } from './places';
-import { cleanText, parseCoordinate, readCsv, readJson } from './sourceFiles';
 
 type SourceRow = Record<string, string>;
 

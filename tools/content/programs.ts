@@ -2,9 +2,8 @@ import path from 'node:path';
 
 import type { IsoDate } from '../../src/domain/koreanTime';
 import type { Library, Program } from '../../src/domain/library';
-import { parseUrl } from './eventSources';
+import { cleanText, parseUrl, readJson } from '../sources/sourceFiles';
 import { getNameOverlap, groupDuplicates, toNameKey } from './selection';
-import { cleanText, readJson } from './sourceFiles';
 
 /** A record of the Seoul programs file. `start` and `end` are ISO 8601 dates, or times at UTC+9. */
 export interface ProgramListing {

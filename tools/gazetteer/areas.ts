@@ -1,11 +1,12 @@
 import { sortByDistance, type Coordinate } from '../../src/domain/geo';
 import { REGIONS } from '../../src/domain/library';
+import { groupBy } from '../sources/groupBy';
 import { convertHanja } from '../sources/hanja';
 import { romanizeAreaName } from '../sources/romanization';
 import { MUNICIPALITY_HANJA, REGION_NAMES, SEOUL_JAPANESE_NAME } from './areaNames';
 import type { Division } from './divisions';
 import type { MapLabel } from './mapLabels';
-import { getMeanCoordinate, groupBy, type Place } from './place';
+import { getMeanCoordinate, type Place } from './place';
 import type { Sight } from './sights';
 
 export interface AreaSources {

@@ -2,13 +2,13 @@ import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Coordinate } from '../../src/domain/geo';
+import { groupBy } from '../sources/groupBy';
 import { loadStations } from '../sources/stations';
 import { createAreas, type AreaSources } from './areas';
 import { type Division, findDivision, loadDivisions } from './divisions';
 import { encodeGazetteer } from './encodeGazetteer';
 import { loadMapLabels } from './mapLabels';
 import { createNeighborhoods } from './neighborhoods';
-import { groupBy } from './place';
 import { loadSights } from './sights';
 import { createStationPlace } from './stationPlaces';
 

@@ -10,8 +10,9 @@ import {
 } from '../../src/domain/gazetteer';
 import { REGIONS } from '../../src/domain/library';
 import { toSearchKey } from '../../src/domain/searchKey';
+import { groupBy } from '../sources/groupBy';
 import { EXTRA_ALIASES, REGION_NAMES } from './areaNames';
-import { groupBy, type Place } from './place';
+import type { Place } from './place';
 
 const CREDITS = [
   'Contains data © OpenStreetMap contributors, in the OpenMapTiles schema. This database is available under the Open Database License: https://opendatacommons.org/licenses/odbl/1-0/',

@@ -1,9 +1,10 @@
 import { getDistanceMeters, type Coordinate } from '../../src/domain/geo';
+import { groupBy } from '../sources/groupBy';
 import { romanizeAreaName } from '../sources/romanization';
 import { QUARTER_NAMES } from './areaNames';
 import type { Areas, AreaSources } from './areas';
 import type { MapLabel } from './mapLabels';
-import { getMeanCoordinate, groupBy, type Place } from './place';
+import { getMeanCoordinate, type Place } from './place';
 import type { Sight } from './sights';
 
 interface NamedPoint extends Coordinate {

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Coordinate } from '../../src/domain/geo';
+import { readJson } from '../sources/sourceFiles';
 
 /** A record of the Korea Tourism Organization's Japanese service. */
 export interface Sight extends Coordinate {
@@ -11,7 +11,7 @@ export interface Sight extends Coordinate {
 
 export function loadSights(sourceDirectory: string): Sight[] {
   const filePath = path.join(sourceDirectory, 'libraries/tourapi_japanese_places_2026-12.json');
-  const rows: { addr: string; x: string; y: string }[] = JSON.parse(readFileSync(filePath, 'utf8'));
+  const rows = readJson<{ addr: string; x: string; y: string }[]>(filePath);
   return rows
     .filter(({ x, y }) => Number(x) > 0 && Number(y) > 0)
     .map(({ addr, x, y }) => ({

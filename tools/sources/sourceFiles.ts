@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { decodeHTML } from 'entities';
 
 import type { Coordinate } from '../../src/domain/geo';
+import { isWebUrl } from '../../src/domain/webUrl';
 
 function readText(filePath: string, encoding: string): string {
   const bytes = readFileSync(filePath);
@@ -27,4 +28,9 @@ export function cleanText(text: string): string {
 /** Rounds to 6 decimals (0.1 m). A missing value gives 0 or NaN, which is near no library. */
 export function parseCoordinate(lat: string | number, lng: string | number): Coordinate {
   return { lat: Number(Number(lat).toFixed(6)), lng: Number(Number(lng).toFixed(6)) };
+}
+
+export function parseUrl(text = ''): string | undefined {
+  const url = text.trim().replaceAll('&amp;', '&');
+  return isWebUrl(url) && !/\s/.test(url) ? url : undefined;
 }
