@@ -18,7 +18,9 @@ export function moveBox({ left, top, right, bottom }: Box, { x, y }: Point): Box
 /** Boxes that only share an edge do not overlap. */
 export function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
-    Math.max(first.left, second.left) < Math.min(first.right, second.right) &&
-    Math.max(first.top, second.top) < Math.min(first.bottom, second.bottom)
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
   );
 }

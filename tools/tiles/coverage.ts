@@ -1,3 +1,4 @@
+import { doBoxesOverlap } from '../../src/domain/box';
 import { getDistanceMeters, type Coordinate } from '../../src/domain/geo';
 import {
   COUNTRY_MAX_ZOOM,
@@ -17,7 +18,7 @@ import {
   type Bounds,
   type TileAddress,
 } from '../../src/domain/mercator';
-import { doBoxesOverlap, getBoundingBox, getTileBox, getTilesInBox, type Shape } from './geometry';
+import { getBoundingBox, getTileBox, getTilesInBox, type Shape } from './geometry';
 import { getStationLines } from './placeLabels';
 import type { MapSources } from './renderTiles';
 

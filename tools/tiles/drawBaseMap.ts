@@ -1,14 +1,9 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
+import { doBoxesOverlap } from '../../src/domain/box';
 import { TILE_POINTS, type Point, type TileAddress } from '../../src/domain/mercator';
 import { getGroundLayers, getSurfaceLayers, type StyleLayer } from './baseMapStyle';
-import {
-  doBoxesOverlap,
-  getBoundingBox,
-  getPointDistance,
-  getTileBox,
-  type Shape,
-} from './geometry';
+import { getBoundingBox, getPointDistance, getTileBox, type Shape } from './geometry';
 import type { LandMask } from './landMask';
 import type { Palette } from './palette';
 import type { Feature } from './vectorSource';

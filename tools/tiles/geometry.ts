@@ -1,6 +1,5 @@
+import type { Box } from '../../src/domain/box';
 import { TILE_POINTS, type Point, type TileAddress } from '../../src/domain/mercator';
-
-export type Box = { left: number; top: number; right: number; bottom: number };
 
 /** Lines or polygon rings in Mercator points at zoom 0, with their bounding box. */
 export type Shape = { paths: Point[][]; box: Box };
@@ -18,15 +17,6 @@ export function getBoundingBox(points: Point[]): Box {
 
 export function createShape(paths: Point[][]): Shape {
   return { paths, box: getBoundingBox(paths.flat()) };
-}
-
-export function doBoxesOverlap(first: Box, second: Box): boolean {
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
-  );
 }
 
 /** Returns the box of `tile` at zoom 0, grown by `margin` points at the tile's own zoom. */

@@ -1,7 +1,8 @@
 import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 
+import { doBoxesOverlap, type Box } from '../../src/domain/box';
 import { formatTilePath, type Point, type TileAddress } from '../../src/domain/mercator';
-import { doBoxesOverlap, getPointDistance, getTilesInBox, type Box } from './geometry';
+import { getPointDistance, getTilesInBox } from './geometry';
 import type { Palette } from './palette';
 
 export type FontWeight = 'Medium' | 'SemiBold';

@@ -1,6 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
+import type { Box } from '../../src/domain/box';
 import type { Coordinate } from '../../src/domain/geo';
 import type { Gazetteer } from '../../src/domain/gazetteer';
 import { COUNTRY_MAX_ZOOM, TILE_PIXELS } from '../../src/domain/mapTiles';
@@ -13,7 +14,6 @@ import {
 import { drawBaseMap } from './drawBaseMap';
 import { drawLabels } from './drawLabels';
 import { createFeatureLabels } from './featureLabels';
-import type { Box } from './geometry';
 import { placeLabels, type PlacedLabel } from './labelLayout';
 import type { LandMask } from './landMask';
 import { PALETTES } from './palette';

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
+import { doBoxesOverlap } from '../../src/domain/box';
 import { COUNTRY_MAX_ZOOM, STREET_ZOOM } from '../../src/domain/mapTiles';
 import { formatTilePath, TILE_POINTS, type TileAddress } from '../../src/domain/mercator';
-import { createShape, doBoxesOverlap, getTileBox, getTilesInBox, type Shape } from './geometry';
+import { createShape, getTileBox, getTilesInBox, type Shape } from './geometry';
 
 /** A feature of the OpenMapTiles schema. */
 export type Feature = Shape & {
