@@ -1,13 +1,26 @@
 """The engine, the declarative base and the request-scoped session."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Engine,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from chaekgil.settings import Settings
@@ -32,6 +45,11 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
+
+
+def match_any(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
+    """Like IN, but with one array parameter, because a statement takes at most 65,535."""
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 def parse_database_url(database_url: str | URL) -> URL:

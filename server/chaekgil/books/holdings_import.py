@@ -5,15 +5,14 @@ from datetime import datetime
 from typing import Annotated, Self
 
 from pydantic import BeforeValidator, model_validator
-from sqlalchemy import Text as TextType
-from sqlalchemy import any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from chaekgil.books.entries import Isbn, NumericText
 from chaekgil.books.models import HoldingRecord
 from chaekgil.books.store import HoldingKey, lock_books, save_holdings
 from chaekgil.catalog.store import get_published_dataset
+from chaekgil.database import match_any
 from chaekgil.imports.cells import Text
 from chaekgil.imports.records import Outcome
 from chaekgil.imports.rows import CsvRow, ParsedFile, RowStatus
@@ -86,6 +85,6 @@ def import_holdings(
 
 def _load_holding_keys(session: Session, isbns: set[str]) -> set[HoldingKey]:
     query = select(HoldingRecord.isbn, HoldingRecord.library_id).where(
-        HoldingRecord.isbn == any_(literal(list(isbns), ARRAY(TextType)))
+        match_any(HoldingRecord.isbn, isbns)
     )
     return {(isbn, library_id) for isbn, library_id in session.execute(query)}

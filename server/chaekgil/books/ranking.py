@@ -11,7 +11,7 @@ from chaekgil.books.models import (
 )
 from chaekgil.books.schemas import AgeGroup, BookRanking, LoanPeriod, PopularBook, RankingSource
 from chaekgil.catalog.enums import Region
-from chaekgil.catalog.models import PublishedDatasetRow
+from chaekgil.catalog.models import PublishedDatasetRecord
 from chaekgil.catalog.store import get_published_dataset
 
 CREDITS = {RankingSource.DATA4LIBRARY: "출처: 도서관 정보나루 (국립중앙도서관)"}
@@ -21,7 +21,7 @@ _IS_REQUESTED_RANKING = and_(
 )
 _VERSION_QUERY = select(
     select(RankingRecord.revision).where(_IS_REQUESTED_RANKING).scalar_subquery(),
-    select(PublishedDatasetRow.payload_digest).scalar_subquery(),
+    select(PublishedDatasetRecord.payload_digest).scalar_subquery(),
 )
 _HOLDER_IDS = (
     select(func.array_agg(HoldingRecord.library_id))

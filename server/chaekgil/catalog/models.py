@@ -7,7 +7,7 @@ from chaekgil.database import Base
 from chaekgil.imports.models import ImportedRecord
 
 
-class PublishedDatasetRow(Base):
+class PublishedDatasetRecord(Base):
     """The only row holds the serialized dataset, which is always read and replaced whole."""
 
     __tablename__ = "published_dataset"

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from chaekgil.catalog.content.loader import Content
-from chaekgil.catalog.models import ProgramRecord, PublishedDatasetRow
+from chaekgil.catalog.models import ProgramRecord, PublishedDatasetRecord
 from chaekgil.catalog.programs import ProgramRow, build_programs
 from chaekgil.catalog.schemas import Dataset
 from chaekgil.catalog.store import compute_digest, get_published_dataset, save_dataset
@@ -19,7 +19,7 @@ from chaekgil.places.schemas import PlaceRow
 def publish_content(session: Session, content: Content) -> int:
     """Store content if its version permits that. Return the published dataset's version."""
     lock_content(session)
-    if published := _get_published_row(session):
+    if published := _get_published_record(session):
         published_version = get_content_version(published.version)
         is_newer = get_content_version(content.dataset.version) > published_version
         if not is_newer and compute_digest(content.dataset) != published.content_digest:
@@ -38,7 +38,7 @@ def store_content(session: Session, content: Content) -> int:
     replace_rows(session, PlaceRow, content.place_rows, CONTENT_ORIGIN)
 
     dataset = _replace_programs(session, content.dataset)
-    published = _get_published_row(session)
+    published = _get_published_record(session)
     if published and published.version >= dataset.version:
         dataset = _revise_if_changed(dataset, published.version, published.payload_digest)
     else:
@@ -52,14 +52,14 @@ def refresh_programs(session: Session) -> int:
     """Copy the programs table into the published dataset. Return the dataset's version."""
     lock_content(session)
     dataset = _replace_programs(session, get_published_dataset(session))
-    published = session.scalars(select(PublishedDatasetRow)).one()
+    published = session.scalars(select(PublishedDatasetRecord)).one()
     dataset = _revise_if_changed(dataset, published.version, published.payload_digest)
     save_dataset(session, dataset, published.content_digest)
     return dataset.version
 
 
-def _get_published_row(session: Session) -> PublishedDatasetRow | None:
-    return session.scalar(select(PublishedDatasetRow))
+def _get_published_record(session: Session) -> PublishedDatasetRecord | None:
+    return session.scalar(select(PublishedDatasetRecord))
 
 
 def _replace_programs(session: Session, dataset: Dataset) -> Dataset:

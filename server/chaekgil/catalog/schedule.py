@@ -39,7 +39,7 @@ def get_day_schedule(
         if closure := _match_closing_rule(rule, day, day_holidays):
             return closure
 
-    weekday_key = cast(WeekdayKey, str(_get_weekday(day)))
+    weekday_key = cast(WeekdayKey, str(get_weekday(day)))
     hours = library.weekly_hours.get(weekday_key)
     if hours is None and weekday_key in library.weekly_hours:
         return DaySchedule("closed", reason="weekly")
@@ -53,7 +53,8 @@ def get_day_schedule(
     return DaySchedule("open", hours=hours)
 
 
-def _get_weekday(day: date) -> int:
+def get_weekday(day: date) -> int:
+    """Return 0 for Sunday to 6 for Saturday, as the dataset counts."""
     return day.isoweekday() % 7
 
 
@@ -65,7 +66,7 @@ def _match_closing_rule(
             if rule.holiday_kinds is None or holiday.kind in rule.holiday_kinds:
                 return DaySchedule("closed", reason="holiday", holiday=holiday)
         return None
-    if rule.weekday != _get_weekday(day):
+    if rule.weekday != get_weekday(day):
         return None
     if rule.type == "weekly":
         return DaySchedule("closed", reason="weekly")

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from chaekgil.catalog.models import PublishedDatasetRow
+from chaekgil.catalog.models import PublishedDatasetRecord
 from chaekgil.catalog.schemas import Dataset
 from chaekgil.errors import ApiError
 
@@ -26,7 +26,7 @@ class DatasetSnapshot:
     compressed_payload: bytes
 
 
-_DIGEST_QUERY = select(PublishedDatasetRow.payload_digest)
+_DIGEST_QUERY = select(PublishedDatasetRecord.payload_digest)
 
 _cached_snapshot: DatasetSnapshot | None = None
 
@@ -37,7 +37,7 @@ def compute_digest(dataset: Dataset) -> str:
 
 def save_dataset(session: Session, dataset: Dataset, content_digest: str) -> None:
     session.merge(
-        PublishedDatasetRow(
+        PublishedDatasetRecord(
             id=1,
             version=dataset.version,
             payload=dataset.model_dump_json().encode(),
@@ -68,7 +68,7 @@ def get_published_dataset(session: Session) -> Dataset:
 
 def _load_snapshot(session: Session) -> DatasetSnapshot:
     digest, payload = session.execute(
-        select(PublishedDatasetRow.payload_digest, PublishedDatasetRow.payload)
+        select(PublishedDatasetRecord.payload_digest, PublishedDatasetRecord.payload)
     ).one()
     return DatasetSnapshot(
         digest=digest,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from chaekgil.database import Base
 
 
-class SharedCourseRow(Base):
+class SharedCourseRecord(Base):
     """An immutable copy of a course. Nothing in it identifies the sender."""
 
     __tablename__ = "shared_courses"

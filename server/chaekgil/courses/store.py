@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import Text, bindparam, cast, delete, select
 from sqlalchemy.orm import Session
 
-from chaekgil.courses.models import SharedCourseRow
+from chaekgil.courses.models import SharedCourseRecord
 from chaekgil.courses.schemas import CourseContent
 from chaekgil.errors import NotFoundError
 from chaekgil.jobs import Job
@@ -36,15 +36,18 @@ class SharedCourse:
         return CourseContent.model_validate_json(self.content_json)
 
 
-SHARED_COURSE_QUERY = select(cast(SharedCourseRow.content, Text), SharedCourseRow.expires_at).where(
-    SharedCourseRow.share_id == bindparam("share_id"), SharedCourseRow.expires_at > bindparam("now")
+SHARED_COURSE_QUERY = select(
+    cast(SharedCourseRecord.content, Text), SharedCourseRecord.expires_at
+).where(
+    SharedCourseRecord.share_id == bindparam("share_id"),
+    SharedCourseRecord.expires_at > bindparam("now"),
 )
 
 
 def save_shared_course(session: Session, content: CourseContent, now: datetime) -> str:
     share_id = secrets.token_hex(SHARE_ID_BYTE_COUNT)
     session.add(
-        SharedCourseRow(
+        SharedCourseRecord(
             share_id=share_id,
             content=content.model_dump(mode="json"),
             expires_at=now + RETENTION_PERIOD,
@@ -64,7 +67,7 @@ def load_shared_course(session: Session, share_id: str, now: datetime) -> Shared
 
 
 def delete_expired_courses(session: Session, now: datetime) -> None:
-    session.execute(delete(SharedCourseRow).where(SharedCourseRow.expires_at <= now))
+    session.execute(delete(SharedCourseRecord).where(SharedCourseRecord.expires_at <= now))
 
 
 COURSE_CLEANUP_JOB = Job("course-cleanup", "17 * * * *", delete_expired_courses)

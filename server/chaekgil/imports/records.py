@@ -4,10 +4,10 @@ from collections import Counter
 from collections.abc import Callable, Collection, Sequence
 from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, Text, any_, delete, insert, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
+from chaekgil.database import match_any
 from chaekgil.imports.models import IMPORT_ORIGIN, ImportedRecord
 from chaekgil.imports.rows import CsvRow, ParsedFile, RowStatus, RowT
 from chaekgil.locks import acquire_lock
@@ -69,18 +69,13 @@ def replace_rows(
     _write_records(session, record_type, records, stored)
 
     owned_ids = session.scalars(select(record_type.id).where(record_type.origin == origin))
-    session.execute(delete(record_type).where(_has_id_in(record_type, set(owned_ids) - ids)))
-
-
-def _has_id_in(record_type: type[ImportedRecord], ids: Collection[str]) -> ColumnElement[bool]:
-    # One array parameter, because a statement takes at most 65,535 parameters.
-    return record_type.id == any_(literal(list(ids), ARRAY(Text)))
+    session.execute(delete(record_type).where(match_any(record_type.id, set(owned_ids) - ids)))
 
 
 def _load_records(
     session: Session, record_type: type[ImportedRecord], ids: Collection[str]
 ) -> dict[str, ColumnValues]:
-    result = session.execute(select(record_type.__table__).where(_has_id_in(record_type, ids)))
+    result = session.execute(select(record_type.__table__).where(match_any(record_type.id, ids)))
     return {record["id"]: dict(record) for record in result.mappings()}
 
 

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import select
 
-from chaekgil.courses.models import SharedCourseRow
+from chaekgil.courses.models import SharedCourseRecord
 from chaekgil.courses.schemas import CourseContent
 from chaekgil.courses.store import COURSE_CLEANUP_JOB, delete_expired_courses, save_shared_course
 from chaekgil.jobs import run_job
@@ -16,7 +16,7 @@ def save_course(session, shared_at):
 
 
 def get_share_ids(session):
-    return session.scalars(select(SharedCourseRow.share_id)).all()
+    return session.scalars(select(SharedCourseRecord.share_id)).all()
 
 
 def test_cleanup_deletes_only_expired_courses(session, clock):
