@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
 from chaekgil.assistant.router import router as assistant_router
+from chaekgil.assistant.vocabulary import preload_vocabularies
 from chaekgil.books.refresh import create_refresh_jobs
 from chaekgil.books.router import router as books_router
 from chaekgil.catalog.router import router as catalog_router
@@ -67,6 +68,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        preload_vocabularies()
         jobs = [*JOBS, *create_refresh_jobs(session_factory, settings)]
         scheduler = create_scheduler(jobs, session_factory)
         scheduler.start()

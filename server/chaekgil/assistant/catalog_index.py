@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from chaekgil.assistant.scanner import normalize_text
-from chaekgil.assistant.vocabulary import Meaning, Term, create_literal_term, read_data_file
+from chaekgil.assistant.vocabulary import LiteralTerm, Meaning, create_literal_term, read_data_file
 from chaekgil.catalog.schemas import Dataset, Library, LocalizedText
 
 DISTRICT_SUFFIX = re.compile(r"(?:[시군구읍면동市郡区邑面洞]|-(?:si|gun|gu|eup|myeon|dong))$")
@@ -19,8 +19,8 @@ class CatalogIndex:
     dataset: Dataset
     libraries_by_id: dict[str, Library]
     districts_by_name: dict[str, LocalizedText]
-    district_terms: list[Term]
-    name_terms: list[Term]
+    district_terms: list[LiteralTerm]
+    name_terms: list[LiteralTerm]
     names_by_id: dict[str, list[str]]
 
     def find_libraries_by_name_fragment(self, fragment: str) -> list[Library]:

@@ -3,6 +3,7 @@
 import re
 
 from chaekgil.assistant.catalog_index import CatalogIndex
+from chaekgil.assistant.date_parser import DAY_CATEGORIES
 from chaekgil.assistant.negation import LOCATION_CATEGORIES
 from chaekgil.assistant.scanner import (
     Sentence,
@@ -11,7 +12,7 @@ from chaekgil.assistant.scanner import (
     has_category,
     scan_sentence,
 )
-from chaekgil.assistant.schedule_parser import DAY_CATEGORIES
+from chaekgil.assistant.vocabulary import compile_occurring_terms
 
 NAME_PART_CATEGORIES = {"kind", "children", "amenity", "unknown", "unsupported"}
 NAME_CONTINUATION = re.compile(r" of [A-Z]")
@@ -19,8 +20,9 @@ NAME_CONTINUATION = re.compile(r" of [A-Z]")
 
 def scan_with_library_names(sentence: Sentence, index: CatalogIndex) -> list[Token]:
     """Scan sentence, with a "name" token for one library and "nameFragment" for several."""
-    tokens = scan_sentence(sentence, index.district_terms)
-    matches = find_longest_matches(sentence.text, index.name_terms)
+    text = sentence.text
+    tokens = scan_sentence(sentence, compile_occurring_terms(text, index.district_terms))
+    matches = find_longest_matches(text, compile_occurring_terms(text, index.name_terms))
     for start, (match, meanings) in sorted(matches.items()):
         name = Token("name", meanings[0].value, start, match.end())
         if _refers_to_library(sentence, name, tokens, index):

@@ -19,7 +19,11 @@ def check_model_reply(reply: ModelReply, query: Query) -> AssistantAnswer:
     question, context = query.question, query.context
     index, phrasebook = query.index, query.phrasebook
     schedule = _choose_schedule(reply, question)
-    allowed_ids = set(context.library_ids if question.refers_to_context else index.libraries_by_id)
+    # A free-form question also lacks the words of a new search, so is_follow_up is not enough.
+    is_narrowing = question.refers_to_context or (
+        question.is_follow_up and question.is_fully_understood
+    )
+    allowed_ids = set(context.library_ids if is_narrowing else index.libraries_by_id)
     holidays = index.dataset.public_holidays
     proposed_ids = list(dict.fromkeys(reply.library_ids))
     library_ids = [
@@ -38,7 +42,7 @@ def check_model_reply(reply: ModelReply, query: Query) -> AssistantAnswer:
         else:
             text = phrasebook.format_phrase(f"checkedModelAnswer.{key}")
 
-    inherited_date = context.target_date if question.refers_to_context else None
+    inherited_date = context.target_date if is_narrowing else None
     return AssistantAnswer(
         text=text,
         library_ids=library_ids,
@@ -47,12 +51,11 @@ def check_model_reply(reply: ModelReply, query: Query) -> AssistantAnswer:
 
 
 def _choose_schedule(reply: ModelReply, question: Question) -> ScheduleCondition | None:
-    """The server's reading of the day wins when it understood the whole question."""
-    parsed = question.conditions.schedule
-    is_fully_understood = not (question.refusal or question.unchecked_phrases)
-    if parsed and is_fully_understood and not question.named_ids:
-        return parsed
-    return ScheduleCondition((reply.target_date,)) if reply.target_date else None
+    """The model's date applies only where the server's own reading is missing or incomplete."""
+    parsed = None if question.named_ids else question.conditions.schedule
+    if reply.target_date and not (parsed and question.is_fully_understood):
+        return ScheduleCondition((reply.target_date,))
+    return parsed
 
 
 def _is_acceptable_text(text: str, index: CatalogIndex, phrasebook: Phrasebook) -> bool:

@@ -18,15 +18,24 @@ LOCATION_CATEGORIES = {"region", "district"}
 
 def apply_negations(tokens: list[Token]) -> list[Token]:
     """Return tokens without operators and waived conditions, with `is_negated` set."""
+    operands_by_operator = {
+        index: _find_operand_indexes(tokens, index, OPERATOR_DIRECTIONS[token.category])
+        for index, token in enumerate(tokens)
+        if token.category in OPERATOR_DIRECTIONS
+    }
+    # In "I don't want one without parking", the first negation cancels the second.
+    cancelled_indexes = {
+        operand_indexes[0]
+        for index, operand_indexes in operands_by_operator.items()
+        if operand_indexes and tokens[operand_indexes[0]].category == tokens[index].category
+    }
     negated_indexes: set[int] = set()
-    removed_indexes: set[int] = set()
-    for index, token in enumerate(tokens):
-        if token.category not in OPERATOR_DIRECTIONS:
-            continue
-        operand_indexes = _find_operand_indexes(tokens, index, OPERATOR_DIRECTIONS[token.category])
-        is_waiver = token.category.startswith("waives")
-        (removed_indexes if is_waiver else negated_indexes).update(operand_indexes)
-        removed_indexes.add(index)
+    removed_indexes = set(operands_by_operator)
+    for index, operand_indexes in operands_by_operator.items():
+        if tokens[index].category.startswith("waives"):
+            removed_indexes.update(operand_indexes)
+        elif index not in cancelled_indexes:
+            negated_indexes.update(operand_indexes)
     return [
         replace(token, is_negated=index in negated_indexes)
         for index, token in enumerate(tokens)

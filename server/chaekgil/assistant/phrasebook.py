@@ -8,6 +8,7 @@ from typing import Any
 
 from chaekgil.assistant.vocabulary import read_data_file
 from chaekgil.catalog.enums import Language
+from chaekgil.catalog.schedule import get_weekday
 from chaekgil.catalog.schemas import LocalizedText
 
 
@@ -36,7 +37,7 @@ class Phrasebook:
             year=day.year,
             month=self.format_phrase(f"months.{day.month}"),
             day=day.day,
-            weekday=self.format_phrase(f"weekdays.{day.isoweekday() % 7}"),
+            weekday=self.format_phrase(f"weekdays.{get_weekday(day)}"),
         )
 
 

@@ -4,17 +4,21 @@ from dataclasses import dataclass, field, replace
 from datetime import date, datetime
 from typing import Literal
 
+from chaekgil.assistant.attribute_parser import parse_attributes
 from chaekgil.assistant.catalog_index import CatalogIndex
-from chaekgil.assistant.conditions import CHILDREN_KINDS, Area, Conditions
+from chaekgil.assistant.conditions import Conditions
+from chaekgil.assistant.date_parser import DAY_CATEGORIES
 from chaekgil.assistant.library_names import scan_with_library_names
 from chaekgil.assistant.negation import apply_negations
-from chaekgil.assistant.scanner import Sentence, Token, create_sentence, has_category, list_values
-from chaekgil.assistant.schedule_parser import (
-    DAY_CATEGORIES,
-    TIME_CATEGORIES,
+from chaekgil.assistant.scanner import (
+    Sentence,
+    Token,
     UnresolvableTokenError,
-    parse_schedule,
+    create_sentence,
+    has_category,
+    list_values,
 )
+from chaekgil.assistant.schedule_parser import TIME_CATEGORIES, parse_schedule
 from chaekgil.catalog.enums import Language
 
 UNCHECKED_CATEGORIES = {"unknown", "unsupported", "offTopic"}
@@ -46,6 +50,10 @@ class Question:
     unchecked_phrases: tuple[str, ...] = ()
     refusal: Refusal | None = None
 
+    @property
+    def is_fully_understood(self) -> bool:
+        return not (self.refusal or self.unchecked_phrases)
+
 
 def parse_question(
     text: str, language: Language, index: CatalogIndex, now: datetime, context: Context
@@ -75,7 +83,7 @@ def parse_question(
         has_schedule = not topics or has_category(tokens, *DAY_CATEGORIES, *TIME_CATEGORIES)
         schedule = parse_schedule(
             tokens if has_schedule else [],
-            sentence.vocabulary.numbers,
+            sentence,
             now,
             context.target_date if is_follow_up else None,
             index.dataset.public_holidays,
@@ -85,7 +93,7 @@ def parse_question(
         phrases = (sentence.get_phrase(error.token),)
         refusal: Refusal | None = None if named_ids else "unsupportedCondition"
         return replace(question, unchecked_phrases=phrases, refusal=refusal)
-    question = replace(question, conditions=replace(_parse_conditions(tokens), schedule=schedule))
+    question = replace(question, conditions=replace(parse_attributes(tokens), schedule=schedule))
     return _check_answerable(question, sentence, tokens, unchecked)
 
 
@@ -176,58 +184,6 @@ def _parse_topics(tokens: list[Token], *, is_about_named_library: bool) -> tuple
         if has_category(tokens, "where") and not topics:
             topics.append("address")
     return tuple(dict.fromkeys(topics))
-
-
-def _parse_conditions(tokens: list[Token]) -> Conditions:
-    kinds = list_values(tokens, "kind")
-    excluded_kinds = list_values(tokens, "kind", is_negated=True)
-    if list_values(tokens, "children", is_negated=True):
-        excluded_kinds += CHILDREN_KINDS
-    return Conditions(
-        areas=_parse_areas(tokens, is_negated=False),
-        excluded_areas=_parse_areas(tokens, is_negated=True),
-        kinds=tuple(kinds),
-        accepts_any_kind=len(kinds) > 1 and _has_between(tokens, "or", "kind"),
-        excluded_kinds=tuple(excluded_kinds),
-        is_for_children=bool(list_values(tokens, "children")),
-        parking_values=_parse_parking(tokens),
-        amenities=tuple(list_values(tokens, "amenity")),
-        excluded_amenities=tuple(list_values(tokens, "amenity", is_negated=True)),
-        excluded_ids=tuple(list_values(tokens, "name", is_negated=True)),
-    )
-
-
-def _parse_areas(tokens: list[Token], *, is_negated: bool) -> tuple[Area, ...]:
-    """A district next to a region is within it, as in "부산 중구" and "Suwon, Gyeonggi"."""
-    areas: list[Area] = []
-    previous: Token | None = None
-    for token in tokens:
-        if token.category in {"and", "or"}:
-            previous = None
-        if token.category not in {"region", "district"} or token.is_negated != is_negated:
-            continue
-        area = Area(**{token.category: token.value})
-        if previous and previous.category != token.category:
-            area = replace(areas.pop(), **{token.category: token.value})
-            previous = None
-        else:
-            previous = token
-        areas.append(area)
-    return tuple(dict.fromkeys(areas))
-
-
-def _parse_parking(tokens: list[Token]) -> tuple[str, ...]:
-    if fees := [value for value in list_values(tokens, "parking") if value]:
-        return tuple(fees)
-    if excluded := list_values(tokens, "parking", is_negated=True):
-        return {"": ("none",), "free": ("paid",), "paid": ("free",)}[excluded[0]]
-    needs_parking = list_values(tokens, "parking") or list_values(tokens, "car")
-    return ("free", "paid") if needs_parking else ()
-
-
-def _has_between(tokens: list[Token], category: str, surrounding_category: str) -> bool:
-    indexes = [i for i, token in enumerate(tokens) if token.category == surrounding_category]
-    return has_category(tokens[indexes[0] : indexes[-1]], category)
 
 
 def _list_unchecked_tokens(tokens: list[Token], is_about_named_library: bool) -> list[Token]:

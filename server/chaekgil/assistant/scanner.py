@@ -33,6 +33,13 @@ class Token:
     is_negated: bool = False
 
 
+class UnresolvableTokenError(Exception):
+    """A token states a condition that has no query, such as February 30."""
+
+    def __init__(self, token: Token) -> None:
+        self.token = token
+
+
 @dataclass(frozen=True)
 class Sentence:
     """A normalized text with the vocabulary of its script."""
@@ -42,6 +49,9 @@ class Sentence:
 
     def get_phrase(self, token: Token) -> str:
         return self.text[token.start : token.end]
+
+    def parse_number(self, text: str) -> int:
+        return self.vocabulary.numbers.get(text.casefold()) or int(text)
 
     def matches_context(self, token: Token, patterns: list[re.Pattern[str]]) -> bool:
         before, after = self.text[: token.start], self.text[token.end :]

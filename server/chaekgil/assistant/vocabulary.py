@@ -1,6 +1,7 @@
 """Loads the vocabulary tables, which map regular expressions to meanings."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -33,23 +34,51 @@ class Term:
 
 
 @dataclass(frozen=True)
+class LiteralTerm:
+    """A name from the catalog, in lower case without spaces and punctuation."""
+
+    key: str
+    meaning: Meaning
+
+
+@dataclass(frozen=True)
 class Vocabulary:
     terms: list[Term]
     numbers: dict[str, int]
     character_variants: dict[int, str]
     location_patterns: list[re.Pattern[str]]
     name_patterns: list[re.Pattern[str]]
+    range_patterns: list[re.Pattern[str]]
 
 
 def read_data_file(relative_path: str) -> dict[str, Any]:
-    content: dict[str, Any] = yaml.safe_load((DATA_DIRECTORY / relative_path).read_bytes())
+    content: dict[str, Any] = yaml.load(
+        (DATA_DIRECTORY / relative_path).read_bytes(), yaml.CSafeLoader
+    )
     return content
 
 
-def create_literal_term(text: str, meaning: Meaning) -> Term:
-    """Match text whatever its spacing and punctuation."""
-    characters = [character for character in text if character.isalnum()]
-    return Term(_compile_term(r"\W*".join(characters)), (meaning,))
+def create_literal_term(text: str, meaning: Meaning) -> LiteralTerm:
+    return LiteralTerm(_remove_punctuation(text), meaning)
+
+
+def compile_occurring_terms(text: str, literal_terms: Iterable[LiteralTerm]) -> list[Term]:
+    """Return patterns that ignore spacing and punctuation, for the terms that occur in text.
+
+    Compiling every name of the catalog would take seconds after each publish.
+    """
+    letters = _remove_punctuation(text)
+    return [
+        Term(_compile_term(r"\W*".join(term.key)), (term.meaning,))
+        for term in literal_terms
+        if term.key in letters
+    ]
+
+
+def preload_vocabularies() -> None:
+    """Compile the tables, so that a worker's first question does not wait for that."""
+    get_vocabulary(Language.JA)
+    get_vocabulary(Language.ZH)
 
 
 @cache
@@ -67,6 +96,7 @@ def get_vocabulary(han_language: Language) -> Vocabulary:
         character_variants={ord(variant): standard for variant, standard in variant_pairs},
         location_patterns=_compile_context_patterns(tables, "location_patterns"),
         name_patterns=_compile_context_patterns(tables, "name_patterns"),
+        range_patterns=_compile_context_patterns(tables, "range_patterns"),
     )
 
 
@@ -85,6 +115,10 @@ def _compile_terms(language: Language) -> list[Term]:
             expanded = FRAGMENT_REFERENCE.sub(lambda match: table["fragments"][match[1]], source)
             terms.append(Term(_compile_term(expanded.replace(" ", OPTIONAL_SEPARATOR)), meanings))
     return terms
+
+
+def _remove_punctuation(text: str) -> str:
+    return "".join(filter(str.isalnum, text.lower()))
 
 
 def _compile_term(source: str) -> re.Pattern[str]:

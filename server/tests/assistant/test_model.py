@@ -154,10 +154,25 @@ def test_repeated_id_is_returned_once_with_the_text_kept(ask_question, model):
     assert ask_question(FREE_FORM_QUESTION) == {"text": "This one.", "libraryIds": ["open"]}
 
 
-def test_follow_up_cannot_widen_the_previous_answer(ask_question, model):
+def test_checks_the_day_of_a_partly_understood_question_when_the_model_omits_it(
+    ask_question, model
+):
+    set_reply(model, "Both are open.", ["open", "closed"])
+
+    assert ask_question("Cozy libraries open today")["libraryIds"] == ["open"]
+
+
+def test_free_form_question_is_not_limited_to_the_previous_answer(ask_question, model):
+    set_reply(model, "This one.", ["open"])
+
+    assert ask_question(FREE_FORM_QUESTION, contextLibraryIds=["closed"])["libraryIds"] == ["open"]
+
+
+@pytest.mark.parametrize("text", ["Which one has parking?", "With parking?"])
+def test_follow_up_cannot_widen_the_previous_answer(ask_question, model, text):
     set_reply(model, "These do.", ["open", "closed"])
 
-    answer = ask_question("Which one has parking?", contextLibraryIds=["open", "unknown"])
+    answer = ask_question(text, contextLibraryIds=["open", "unknown"])
 
     assert answer["libraryIds"] == ["open"]
 

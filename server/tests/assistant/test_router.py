@@ -7,6 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from chaekgil.assistant.vocabulary import get_vocabulary
 from chaekgil.database import Base
 from chaekgil.main import create_app
 from tests.factories import create_library
@@ -96,3 +97,11 @@ def test_question_and_device_id_are_not_logged(catalog, ask_question, caplog):
 
     assert "zebras" not in caplog.text
     assert "private-device" not in caplog.text
+
+
+def test_startup_compiles_the_japanese_and_chinese_vocabularies(create_client):
+    get_vocabulary.cache_clear()
+
+    create_client()
+
+    assert get_vocabulary.cache_info().currsize == 2

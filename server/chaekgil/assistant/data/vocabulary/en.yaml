@@ -10,7 +10,7 @@ fragments:
   count: (?:\d{1,2}|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)
   hour: (?P<hour>\d{1,2}|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)
   relation: (?:(?P<until>until|till|til|to|through|as late as|clos(?:es?|ing) at)|(?P<after>after|past|later than|beyond)|(?P<before>before|earlier than)|at|by|from|around)
-  meridiem: (?:(?P<am>a\.?m\.?|in the morning)|(?P<pm>p\.?m\.?|in the (?:afternoon|evening)|at night))
+  meridiem: (?:(?P<am>a\.?m\.?|in the morning|(?<=12\s)at night)|(?P<pm>p\.?m\.?|in the (?:afternoon|evening)|at night))
 
 location_patterns:
   - \b(?:in|near|nearby|around|at|close to|next to|visiting|visit|(?:trip|going|driving|heading|travell?ing) to) (?:the )?‹(?=(?-i:[A-Z])|\w+(?<!ing)›)
@@ -19,6 +19,8 @@ location_patterns:
   - ‹(?-i:[A-Z])\w+› librar
 name_patterns:
   - ‹(?-i:[A-Z])\w+› (?:(?-i:[A-Z])\w+ )?(?-i:Library)
+range_patterns:
+  - to|through|thru|until|till|[-–~〜]
 
 terms:
   dayOffset.-1: yesterday
@@ -43,6 +45,12 @@ terms:
   everyDay: every day, daily, (?:7|seven) days a week, all week
   week.0: this week
   week.1: next week, next(?= (?:mon|tue|wed|thu|fri|sat|sun|weekend))
+  week.2: week after next
+  unsupportedSchedule: |
+    (?:(?:next|last|end of(?: the)?) (?:month|year)), in (?:a|a few|<count>) (?:weeks?|months?), (?:a|<count>) weeks? from,
+    (?:first|second|third|fourth|fifth|last|1st|2nd|3rd|4th|5th) (?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|week(?: ends?)?),
+    days? (?:before|after)(?! (?:\d|work|noon|lunch|dinner)), <month> \d\d? (?:[-–~]|to|through) \d\d?(?![\d:]| [ap]\.?m)
+  topic.hours+unsupportedSchedule: clos(?:es?|ing) (?:before|early|earlier)
   date: |
     <month> (?:the )?<day>(?:\W+(?P<year>20\d\d))?, <day> (?:of )?<month>(?:\W+(?P<year>20\d\d))?,
     (?P<year>20\d\d)[-./](?P<month>\d\d?)[-./](?P<day>\d\d?), (?P<month>\d\d?)/(?P<day>\d\d?)(?:/(?P<year>20\d\d))?,
@@ -190,7 +198,7 @@ terms:
     book stores?, pharmac(?:y|ies), banks?, malls?, eat, lunch, dinner, buy, play some, best sellers?, (?:recommend|suggest) (?:me )?(?:a |some )?(?:good )?books?
   greeting: thanks?, hi, hello, hey, what can (?:you do|i ask)
   filler: |
-    a, an, the, i(?:'m|'d|'ll|'ve|m)?, we(?:'re|'d|'ll|'ve)?, you(?:'d|r)?, me, us, my, our, it(?:'s)?, that(?:'s)?, this, there(?:'s)?, here, he, she, his, her,
+    (?<=day\s)(?:through|thru|until|till), a, an, the, i(?:'m|'d|'ll|'ve|m)?, we(?:'re|'d|'ll|'ve)?, you(?:'d|r)?, me, us, my, our, it(?:'s)?, that(?:'s)?, this, there(?:'s)?, here, he, she, his, her,
     who(?:'s)?, what(?:'?s)?, how, is, are, am, be, been, being, was, were, do, does, did, have, has, having, had, got, get, gets, getting, can, could, will, would,
     should, may, might, must, shall, in, on, at, to, for, of, from, with, by, about, around, into, inside, within, during, over, up, down, out, as, if, so, but,
     also, too, then, than, only, just, still, even, really, very, quite, maybe, perhaps, actually, exactly, ideally, preferably, else, other, more, some, something,

@@ -4,13 +4,15 @@ numbers: { 一: 1, 二: 2, 三: 3, 四: 4, 五: 5, 六: 6, 七: 7, 八: 8, 九: 
 fragments:
   hour: (?P<hour>\d{1,2}|十[一二]?|[一二三四五六七八九])
   relation: (?:(?P<until>まで|に閉(?:ま|館))|(?P<after>以降|過ぎ|すぎ|より後)|(?P<before>より前|前)|から|頃|ごろ)
-  meridiem: (?:(?P<am>午前|朝)|(?P<pm>午後|夕方|夜|晩))
+  meridiem: (?:(?P<am>午前|朝|夜(?=の?(?:12|十二)))|(?P<pm>午後|夕方|夜|晩))
 
 location_patterns:
   - ‹\w{2,}›(?:の近|の周|のそば|近く|周辺|付近|エリア|あたり|辺り|に[あ行]|へ|で(?![きすし])|の?図書館|の.{1,8}図書館)
   - (?:駅|市|区|郡|洞|島|道)›
 name_patterns:
   - ‹[^\u3040-\u309f›]{2,}›図書館
+range_patterns:
+  - から|より
 
 terms:
   dayOffset.-1: 昨日
@@ -35,6 +37,9 @@ terms:
   everyDay: 毎日, (?:年中)?無休
   week.0: 今週
   week.1: 来週
+  week.2: 再来週
+  week.2+weekend: 再来週末
+  unsupportedSchedule: 再?来[月年], 先[週月], (?:第[1-5一二三四五]|最終|最後の)(?:週|.曜日?), [前翌]日, (?:前|次)の日(?!曜), [\d一二三](?:週間|[かヶカ]月)後, \d\d?[-~〜]\d\d?日
   date: (?:(?P<year>20\d\d)年)?(?:(?P<month>\d\d?)月)?(?P<day>\d\d?)日
   holiday: 祝日, 祭日, 公休日
   holiday.newYear: 元日, 元旦
