@@ -1,6 +1,6 @@
 """A stand-in for a chat-completions server. It runs no model.
 
-    python dev/model/stand_in_model.py [--port 8002] [--behavior closedLibraries]
+    python dev/model/stand_in_model.py [--port 8080] [--behavior closedLibraries]
 
 It checks the request as the servers' documentation describes, and by default answers every
 question with the libraries that the prompt lists as open today.
@@ -113,7 +113,7 @@ class CompletionHandler(BaseHTTPRequestHandler):
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--port", type=int, default=8002)
+    parser.add_argument("--port", type=int, default=8080)
     parser.add_argument("--behavior", choices=BEHAVIORS, default="correct")
     arguments = parser.parse_args()
     model = StandInModel(arguments.port, BEHAVIORS[arguments.behavior])
