@@ -1,20 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Course } from '@/domain/course';
 import { useDraftStore } from '@/stores/courseStore';
 
+import { flushTimers, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
-
-export function flushTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushTimers();
-}
 
 export async function renderCourseList(courses: Course[], options: RenderOptions = {}) {
   useDraftStore.setState({ drafts: [] });

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { Library, Program } from '@/domain/library';
 import type { NearbyEvent } from '@/domain/nearbyEvent';
 import { LibraryDetail } from '@/features/library/LibraryDetail';
 
 import { createLibrary } from './factories';
+import { advanceTime } from './interactions';
 import { renderComponent } from './renderApp';
 
 type DetailOptions = NonNullable<Parameters<typeof renderComponent>[1]> & {
@@ -32,20 +31,4 @@ export async function renderLibraryDetail({
   );
   await advanceTime(10);
   return { ...result, onClose };
-}
-
-export function advanceTime(milliseconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-/** Presses a control, then lets the work that it starts finish. */
-export async function pressControl(
-  role: string,
-  name: string | RegExp,
-  container: Pick<typeof screen, 'getByRole'> = screen,
-) {
-  fireEvent.press(container.getByRole(role, { name }));
-  // Promises settle and render first; a sheet that this opens then needs frames of its own.
-  await advanceTime(0);
-  await advanceTime(100);
 }

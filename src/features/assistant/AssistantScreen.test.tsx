@@ -6,6 +6,7 @@ import { createChatMessage } from '@/testing/chatFactories';
 import { createLibrary } from '@/testing/factories';
 import { failStorageWrites } from '@/testing/fakeAdapters';
 import type { ApiRoutes } from '@/testing/fakeApi';
+import { flushTimers, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -36,10 +37,6 @@ function createAnswer(overrides = {}) {
   return { body: { text: 'Here you go.', libraryIds: ['lib-1'], ...overrides } };
 }
 
-function runPendingWork() {
-  return act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 async function openAssistant(
   reply: ApiRoutes[string],
   options: Parameters<typeof renderApp>[0] = {},
@@ -50,7 +47,7 @@ async function openAssistant(
     ...options,
   });
   fireEvent.press(screen.getByRole('tab', { name: 'Assistant' }));
-  await runPendingWork();
+  await flushTimers();
   const getRequests = () => requests.filter(({ url }) => url === '/assistant');
   return {
     adapters,
@@ -59,18 +56,13 @@ async function openAssistant(
   };
 }
 
-async function pressButton(query: { name: string | RegExp }) {
-  fireEvent.press(screen.getByRole('button', query));
-  await runPendingWork();
-}
-
 function getInput() {
   return screen.getByLabelText('Ask about libraries');
 }
 
 async function askQuestion(text = 'Anything open?') {
   fireEvent.changeText(getInput(), text);
-  await pressButton({ name: 'Send' });
+  await pressButton('Send');
 }
 
 function getCardNames() {
@@ -89,7 +81,7 @@ describe('asking', () => {
   it('sends a suggested prompt with the language and the Korean date', async () => {
     const { getBodies } = await openAssistant(createAnswer(), { time: '2027-01-12 00:30' });
 
-    await pressButton({ name: 'Which libraries are open today?' });
+    await pressButton('Which libraries are open today?');
 
     expect(getBodies()).toEqual([
       {
@@ -106,7 +98,7 @@ describe('asking', () => {
     fireEvent.changeText(getInput(), 'Anything open?');
 
     fireEvent(getInput(), 'submitEditing');
-    await runPendingWork();
+    await flushTimers();
 
     expect(screen.getByText('Here you go.')).toBeOnTheScreen();
     expect(getInput()).toHaveDisplayValue('');
@@ -138,7 +130,7 @@ describe('asking', () => {
     const { getBodies } = await openAssistant(answer);
     await askQuestion();
 
-    await pressButton({ name: 'Which ones have parking?' });
+    await pressButton('Which ones have parking?');
 
     expect(getBodies()[1]).toMatchObject({
       contextLibraryIds: ['lib-1', 'lib-3'],
@@ -182,7 +174,7 @@ describe('cards', () => {
     await askQuestion();
     expect(getCardNames()).toEqual([1, 2, 3, 4, 5].map((number) => `Library ${number}`));
 
-    await pressButton({ name: 'Show all 7' });
+    await pressButton('Show all 7');
 
     expect(getCardNames()).toHaveLength(7);
   });
@@ -199,7 +191,7 @@ describe('cards', () => {
     await openAssistant(createAnswer(), { window: { width: 1180, height: 820 } });
     await askQuestion();
 
-    await pressButton({ name: /Library 1/ });
+    await pressButton(/Library 1/);
 
     expect(within(screen.getByTestId('detail-pane')).getByTestId('library-detail')).toBeVisible();
   });
@@ -232,7 +224,7 @@ describe('failures', () => {
     await openAssistant(jest.fn().mockReturnValueOnce('offline').mockReturnValue(createAnswer()));
     await askQuestion();
 
-    await pressButton(RETRY_BUTTON);
+    await pressButton(RETRY_BUTTON.name);
 
     expect(screen.getAllByTestId('chat-question')).toHaveLength(1);
     expect(screen.getByText('Here you go.')).toBeOnTheScreen();
@@ -266,7 +258,7 @@ describe('clearing the chat', () => {
 
     act(clearMessages);
     resolve(createAnswer());
-    await runPendingWork();
+    await flushTimers();
 
     expect(screen.getByText('Where shall we read?')).toBeOnTheScreen();
   });

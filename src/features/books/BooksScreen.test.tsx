@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import type { BookRanking } from '@/domain/books';
 import { useOriginStore } from '@/stores/originStore';
 import { createLibrary } from '@/testing/factories';
-import { createFakeStorage } from '@/testing/fakeAdapters';
+import { createFakeStorage, failStorageWrites } from '@/testing/fakeAdapters';
+import { advanceTime, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 import { createSampleRanking } from '../../../dev/fakeServer/sampleRanking';
@@ -16,15 +17,6 @@ const LIBRARIES = [
   createLibrary({ id: 'lib-002', nameI18n: { ko: '서울', en: 'Seoul Test Library' } }),
   createLibrary({ id: 'lib-003', region: 'busan', ...BUSAN }),
 ];
-
-function flushUpdates() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 async function openBooks(ranking: BookRanking = createSampleRanking(), options?: RenderOptions) {
   const result = await renderApp({
@@ -48,7 +40,7 @@ describe('filter', () => {
     const { getLastQuery } = await openBooks();
 
     act(() => useOriginStore.setState({ deviceCoordinate: BUSAN }));
-    await flushUpdates();
+    await advanceTime(100);
 
     expect(getLastQuery().region).toBe('busan');
   });
@@ -63,6 +55,14 @@ describe('filter', () => {
     expect(getLastQuery()).toEqual({ region: 'jeju', age: 'teen' });
     const expectedStorage = createFakeStorage({ bookFilter: { region: 'jeju', ageGroup: 'teen' } });
     expect(adapters.storage.getItem('bookFilter')).toBe(expectedStorage.getItem('bookFilter'));
+  });
+
+  it('reports a choice that cannot be stored', async () => {
+    failStorageWrites((await openBooks()).adapters);
+
+    await pressControl('radio', /Teen/);
+
+    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
 
   it('restores the stored choice', async () => {

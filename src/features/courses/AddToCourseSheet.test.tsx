@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Course } from '@/domain/course';
 import { createCourse, createStops } from '@/testing/courseFactories';
-import { pressButton, renderCourseList } from '@/testing/courseScreens';
+import { renderCourseList } from '@/testing/courseScreens';
 import { createLibrary } from '@/testing/factories';
+import { pressButton } from '@/testing/interactions';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-id' }));
 

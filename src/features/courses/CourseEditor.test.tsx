@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getCourse } from '@/stores/courseStore';
 import { createCourse, createPlace, createRoute, createStops } from '@/testing/courseFactories';
-import { flushTimers, pressButton, renderEditor } from '@/testing/courseScreens';
+import { renderEditor } from '@/testing/courseScreens';
 import { createLibrary } from '@/testing/factories';
 import { failStorageWrites } from '@/testing/fakeAdapters';
+import { flushTimers, pressButton } from '@/testing/interactions';
 
 const CLOSED_ON_MONDAYS = {
   libraries: [createLibrary({ closingRules: [{ type: 'weekly', weekday: 1 }] })],

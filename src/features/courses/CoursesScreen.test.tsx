@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCourse } from '@/testing/courseFactories';
-import { pressButton, renderCourseList, renderEditor } from '@/testing/courseScreens';
+import { renderCourseList, renderEditor } from '@/testing/courseScreens';
+import { pressButton } from '@/testing/interactions';
 
 const TABLET = { window: { width: 1180, height: 820 } };
 

@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Adapters } from '@/adapters/types';
 import { useCourseStore } from '@/stores/courseStore';
 import { createCourse } from '@/testing/courseFactories';
-import { flushTimers, pressButton, renderEditor } from '@/testing/courseScreens';
+import { renderEditor } from '@/testing/courseScreens';
 import { createFakeAdapters } from '@/testing/fakeAdapters';
 import type { ApiRoutes } from '@/testing/fakeApi';
+import { flushTimers, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'copy-id' }));

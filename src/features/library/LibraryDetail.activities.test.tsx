@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createEvent, createProgram } from '@/testing/activityFactories';
-import { pressControl, renderLibraryDetail } from '@/testing/renderLibraryDetail';
+import { pressControl } from '@/testing/interactions';
+import { renderLibraryDetail } from '@/testing/renderLibraryDetail';
 
 const saturdayProgram = createProgram({
   title: { ko: 'Story time' },

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createEvent } from '@/testing/activityFactories';
-import { pressControl, renderLibraryDetail } from '@/testing/renderLibraryDetail';
+import { pressControl } from '@/testing/interactions';
+import { renderLibraryDetail } from '@/testing/renderLibraryDetail';
 
 async function openPicker(installedScheme: string) {
   const { adapters } = await renderLibraryDetail();

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createWeeklyHours } from '@/testing/factories';
-import { advanceTime, pressControl, renderLibraryDetail } from '@/testing/renderLibraryDetail';
+import { advanceTime, pressControl } from '@/testing/interactions';
+import { renderLibraryDetail } from '@/testing/renderLibraryDetail';
 
 const CLOSED_ON_MONDAYS = { closingRules: [{ type: 'weekly' as const, weekday: 1 }] };
 

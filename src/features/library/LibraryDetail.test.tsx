@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { pressControl, renderLibraryDetail } from '@/testing/renderLibraryDetail';
+import { pressControl } from '@/testing/interactions';
+import { renderLibraryDetail } from '@/testing/renderLibraryDetail';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
