@@ -116,7 +116,7 @@ describe('ranking', () => {
   it('credits the source', async () => {
     await openBooks({ ...createSampleRanking(), source: 'data4library' });
 
-    expect(screen.getByText(/^Source: 도서관 정보나루/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Source: Data4Library/)).toBeOnTheScreen();
   });
 
   it('shows the server’s credit for a source that it does not know', async () => {

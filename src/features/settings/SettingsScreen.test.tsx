@@ -123,7 +123,7 @@ test('without CONTACT_EMAIL, the fallback offers no address to copy', async () =
 
 test('a credit opens its source', async () => {
   const { adapters } = await openSettings();
-  await pressButton('Credits and licences');
+  await pressButton('Credits and licenses');
   fireEvent.press(screen.getByRole('link', { name: /OpenStreetMap contributors/ }));
   expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
 });

@@ -6,7 +6,7 @@ export interface Credit {
   /** A dataset's or a project's own name, which is not translated. */
   name: string;
   publisher?: keyof CreditStrings['publishers'];
-  licence?: string;
+  license?: string;
   url: string;
 }
 
@@ -25,8 +25,8 @@ const TOUR_API: Credit = {
   url: 'https://api.visitkorea.or.kr',
 };
 
-function creditRepository(name: string, repository: string, licence = 'MIT'): Credit {
-  return { name, licence, url: `https://github.com/${repository}` };
+function createRepositoryCredit(name: string, repository: string, license = 'MIT'): Credit {
+  return { name, license, url: `https://github.com/${repository}` };
 }
 
 export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit[] }[] = [
@@ -67,17 +67,17 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
     credits: [
       {
         name: '© OpenStreetMap contributors',
-        licence: 'ODbL 1.0',
+        license: 'ODbL 1.0',
         url: 'https://www.openstreetmap.org/copyright',
       },
       { name: '© OpenMapTiles', url: 'https://openmaptiles.org' },
       {
         name: '행정구역 경계 (2026)',
         publisher: 'statistics',
-        licence: 'KOGL Type 1',
+        license: 'KOGL Type 1',
         url: 'https://sgis.kostat.go.kr',
       },
-      creditRepository('vuski/admdongkor', 'vuski/admdongkor', 'CC BY 4.0'),
+      createRepositoryCredit('vuski/admdongkor', 'vuski/admdongkor', 'CC BY 4.0'),
       { name: '역 위치와 이름', publisher: 'railOperators', url: PUBLIC_DATA_URL },
       {
         name: '도시철도 역사, 버스 정류장과 노선',
@@ -90,33 +90,34 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
   {
     id: 'fonts',
     credits: [
-      creditRepository('Gowun Batang', 'yangheeryu/Gowun-Batang', 'SIL OFL 1.1'),
-      creditRepository('Lora', 'cyrealtype/Lora-Cyrillic', 'SIL OFL 1.1'),
-      creditRepository('Pretendard', 'orioncactus/pretendard', 'SIL OFL 1.1'),
-      { name: 'Hugeicons', licence: 'MIT', url: 'https://hugeicons.com' },
+      createRepositoryCredit('Gowun Batang', 'yangheeryu/Gowun-Batang', 'SIL OFL 1.1'),
+      createRepositoryCredit('Lora', 'cyrealtype/Lora-Cyrillic', 'SIL OFL 1.1'),
+      createRepositoryCredit('Pretendard', 'orioncactus/pretendard', 'SIL OFL 1.1'),
+      { name: 'Hugeicons', license: 'MIT', url: 'https://hugeicons.com' },
     ],
   },
   {
     id: 'software',
     credits: [
-      creditRepository('React Native', 'facebook/react-native'),
-      creditRepository('Expo', 'expo/expo'),
-      creditRepository('React Navigation', 'react-navigation/react-navigation'),
-      creditRepository('Reanimated', 'software-mansion/react-native-reanimated'),
-      creditRepository('Gesture Handler', 'software-mansion/react-native-gesture-handler'),
-      creditRepository('react-native-svg', 'software-mansion/react-native-svg'),
-      creditRepository('react-native-maps', 'react-native-maps/react-native-maps'),
-      creditRepository('react-native-mmkv', 'mrousavy/react-native-mmkv'),
-      creditRepository('react-native-sortables', 'MatiPl01/react-native-sortables'),
-      creditRepository('react-native-view-shot', 'gre/react-native-view-shot'),
-      creditRepository('Bottom Sheet', 'gorhom/react-native-bottom-sheet'),
-      creditRepository('NetInfo', 'react-native-netinfo/react-native-netinfo'),
-      creditRepository('TanStack Query', 'TanStack/query'),
-      creditRepository('Zustand', 'pmndrs/zustand'),
-      creditRepository('i18next', 'i18next/i18next'),
-      creditRepository('Axios', 'axios/axios'),
-      creditRepository('Valibot', 'open-circle/valibot'),
-      creditRepository('es-hangul', 'toss/es-hangul'),
+      createRepositoryCredit('React Native', 'facebook/react-native'),
+      createRepositoryCredit('Expo', 'expo/expo'),
+      createRepositoryCredit('React Navigation', 'react-navigation/react-navigation'),
+      createRepositoryCredit('Reanimated', 'software-mansion/react-native-reanimated'),
+      createRepositoryCredit('Gesture Handler', 'software-mansion/react-native-gesture-handler'),
+      createRepositoryCredit('react-native-svg', 'software-mansion/react-native-svg'),
+      createRepositoryCredit('react-native-maps', 'react-native-maps/react-native-maps'),
+      createRepositoryCredit('react-native-mmkv', 'mrousavy/react-native-mmkv'),
+      createRepositoryCredit('react-native-sortables', 'MatiPl01/react-native-sortables'),
+      createRepositoryCredit('react-native-view-shot', 'gre/react-native-view-shot'),
+      createRepositoryCredit('Bottom Sheet', 'gorhom/react-native-bottom-sheet'),
+      createRepositoryCredit('FlashList', 'Shopify/flash-list'),
+      createRepositoryCredit('NetInfo', 'react-native-netinfo/react-native-netinfo'),
+      createRepositoryCredit('TanStack Query', 'TanStack/query'),
+      createRepositoryCredit('Zustand', 'pmndrs/zustand'),
+      createRepositoryCredit('i18next', 'i18next/i18next'),
+      createRepositoryCredit('Axios', 'axios/axios'),
+      createRepositoryCredit('Valibot', 'open-circle/valibot'),
+      createRepositoryCredit('fflate', '101arrowz/fflate'),
     ],
   },
 ];

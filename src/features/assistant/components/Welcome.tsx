@@ -12,7 +12,7 @@ import { spacing } from '@/themes';
 import { PROMPTS } from '../prompts';
 
 export function Welcome({ onAsk }: { onAsk: (text: string) => void }): ReactElement {
-  const { t } = useTranslation('assistant');
+  const { t } = useTranslation(['assistant', 'common']);
   const { card } = useCardStyles();
 
   return (
@@ -36,7 +36,7 @@ export function Welcome({ onAsk }: { onAsk: (text: string) => void }): ReactElem
         ))}
       </View>
       <AppText variant="small" color="textMuted" style={styles.notice}>
-        {t('welcome.notice')}
+        {t('common:hoursNotice')}
       </AppText>
     </ScrollView>
   );

@@ -19,12 +19,12 @@ export interface CourseFormatters {
 }
 
 export function useCourseFormatters(): CourseFormatters {
-  const { t } = useTranslation('courses');
+  const { t } = useTranslation(['courses', 'common']);
   const { language, formatDuration } = useFormatters();
   return useMemo(() => {
     const formatStopName = (stop: Stop): string => getStopName(stop, language);
     const formatWalk = ({ minutes, isEstimated }: WalkTotal): string =>
-      t('onFoot', { duration: formatDuration(minutes, isEstimated) });
+      t('common:onFoot', { duration: formatDuration(minutes, isEstimated) });
     return {
       formatStopName,
       formatWalk,

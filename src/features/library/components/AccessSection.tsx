@@ -60,7 +60,7 @@ export const AccessSection = memo(function AccessSection({
       )}
       {transitStops.some((stop) => stop.isWalkEstimated) && (
         <AppText variant="small" color="textMuted">
-          {t('access.estimateNote')}
+          {t('common:estimateNotice')}
         </AppText>
       )}
     </Section>

@@ -36,7 +36,7 @@ export const HoursNotice = memo(function HoursNotice({
   return (
     <View style={styles.notice}>
       <IconLine glyph={InformationCircleIcon} variant="caption">
-        <AppText variant="caption">{t('notice.message')}</AppText>
+        <AppText variant="caption">{t('common:hoursNotice')}</AppText>
         <AppText variant="small" color="textMuted">
           {joinParts(
             t('notice.source', { source: t(`sources.${hoursSource}`) }),

@@ -35,7 +35,7 @@ export function TransitStopRow({ stop, region }: TransitStopRowProps): ReactElem
   const accessibilityLabel = joinParts(
     stop.mode === 'bus' && t('access.busStop'),
     name,
-    t('access.walk', { duration }),
+    t('common:onFoot', { duration }),
   );
 
   return (

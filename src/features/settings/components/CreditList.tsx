@@ -19,12 +19,12 @@ export function CreditList(): ReactElement {
       <AppText color="textMuted">{t('intro')}</AppText>
       {CREDIT_GROUPS.map(({ id, credits }) => (
         <SettingsGroup key={id} title={t(`groups.${id}`)}>
-          {credits.map(({ name, publisher, licence, url }) => (
+          {credits.map(({ name, publisher, license, url }) => (
             <SettingsRow
               key={name}
               role="link"
               label={name}
-              caption={joinParts(publisher && t(`publishers.${publisher}`), licence) || undefined}
+              caption={joinParts(publisher && t(`publishers.${publisher}`), license) || undefined}
               trailingIcon={ArrowUpRight01Icon}
               onPress={() => openWebUrl(url)}
             />
