@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import {
   createSampleCourse,
   SAMPLE_LIBRARY,
@@ -5,11 +7,9 @@ import {
 } from '../../dev/fakeServer/sampleCourse';
 import { createLibraryStop } from '../../src/domain/course';
 import { localizeText } from '../../src/domain/library';
-import { dataset, launchApp } from '../support/app';
-import { captureState } from '../support/captureState';
+import { dataset, expect, launchApp } from '../support/app';
+import { captureState, type StateContext } from '../support/captureState';
 import { createStoredCourse, getButton, launchCourseList, launchEditor } from '../support/courses';
-
-type StateContext = Parameters<Parameters<typeof captureState>[1]>[0];
 
 const TIME = '2027-01-12 12:00';
 const SATURDAY = '2027-01-16';
@@ -21,6 +21,13 @@ const TITLES = {
   ja: '清雲洞で過ごす土曜日',
   zh: '在清云洞过周六',
 };
+
+async function openSheet(button: Locator) {
+  await button.click();
+  const title = button.page().getByRole('dialog').last().getByRole('heading').first();
+  await expect(title).toBeInViewport();
+  await (await title.elementHandle())?.waitForElementState('stable');
+}
 
 function openEditor({ page, language, fakeServer }: StateContext, date = SATURDAY, stopCount = 3) {
   const course = createStoredCourse({ title: TITLES[language], date }, stopCount);
@@ -42,7 +49,7 @@ function openList({ page, language, fakeServer }: StateContext) {
 
 async function openAddStop(context: StateContext) {
   await openEditor(context, SATURDAY, 1);
-  await getButton(context.page, context.t('courses:editor.addStop')).click();
+  await openSheet(getButton(context.page, context.t('courses:editor.addStop')));
 }
 
 function openShareLink({ page, fakeServer }: StateContext) {
@@ -63,9 +70,9 @@ captureState('course-add-library', async (context) => {
   const { page, t } = context;
   await openList(context);
   await page.getByTestId('course-row').first().click();
-  await page.getByTestId('course-stop').first().click();
+  await openSheet(page.getByTestId('course-stop').first());
   await getButton(page, t('courses:stop.viewLibrary')).click();
-  await getButton(page, t('courses:addToCourse.title')).click();
+  await openSheet(getButton(page, t('courses:addToCourse.title')));
 });
 
 captureState('course-editor', (context) => openEditor(context));
@@ -81,6 +88,7 @@ captureState('course-editor-no-library', async (context) => {
   const name = localizeText(SAMPLE_LIBRARY.nameI18n, context.language);
   await openEditor(context);
   await getButton(context.page, context.t('courses:stop.remove', { name })).click();
+  await expect(context.page.getByTestId('course-stop').last()).toBeInViewport();
 });
 
 captureState('course-editor-long-title', async (context) => {
@@ -93,20 +101,20 @@ captureState('course-editor-discard', async (context) => {
   const { page, t } = context;
   await openEditor(context);
   await page.getByLabel(t('courses:editor.titleLabel')).fill('1');
-  await getButton(page, t('common:actions.back'))
-    .or(getButton(page, t('common:actions.close')))
-    .click();
+  await openSheet(
+    getButton(page, t('common:actions.back')).or(getButton(page, t('common:actions.close'))),
+  );
 });
 
 captureState('course-date-picker', async (context) => {
   await openEditor(context);
   const label = context.t('courses:editor.changeDate', { date: '' });
-  await getButton(context.page, new RegExp(`^${label}`)).click();
+  await openSheet(getButton(context.page, new RegExp(`^${label}`)));
 });
 
 captureState('course-stop-options', async (context) => {
   await openEditor(context);
-  await context.page.getByTestId('course-stop').first().click();
+  await openSheet(context.page.getByTestId('course-stop').first());
 });
 
 captureState('course-add-stop', openAddStop);
@@ -128,13 +136,13 @@ captureState('course-add-stop-offline', (context) => {
 
 captureState('course-share', async (context) => {
   await openEditor(context);
-  await getButton(context.page, context.t('courses:editor.share')).click();
+  await openSheet(getButton(context.page, context.t('courses:editor.share')));
 });
 
 captureState('course-share-failed', async (context) => {
   context.fakeServer.setFault('500', '/courses');
   await openEditor(context, SATURDAY, 10);
-  await getButton(context.page, context.t('courses:editor.share')).click();
+  await openSheet(getButton(context.page, context.t('courses:editor.share')));
   await getButton(context.page, context.t('courses:share.sendLink')).click();
 });
 
