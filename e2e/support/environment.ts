@@ -22,7 +22,7 @@ export function findChromium(): string {
 
 export function getWebServers(): PlaywrightTestConfig['webServer'] {
   const appServer = {
-    command: 'npm run build:preview && expo serve dev --port 8101',
+    command: 'npm run build:preview && cd dev && expo serve --port 8101',
     env: { EXPO_OFFLINE: '1' },
     url: APP_URL,
     timeout: 900_000,
