@@ -70,6 +70,7 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
         license: 'ODbL 1.0',
         url: 'https://www.openstreetmap.org/copyright',
       },
+      { name: 'Natural Earth', url: 'https://www.naturalearthdata.com' },
       { name: '© OpenMapTiles', url: 'https://openmaptiles.org' },
       {
         name: '행정구역 경계 (2026)',
