@@ -81,7 +81,7 @@ captureState('course-editor-closed-date', (context) => openEditor(context, MONDA
 
 captureState('course-editor-full', async (context) => {
   await openEditor(context, SATURDAY, 10);
-  await context.page.getByText(context.t('courses:hoursNotice')).scrollIntoViewIfNeeded();
+  await context.page.getByText(context.t('common:hoursNotice')).scrollIntoViewIfNeeded();
 });
 
 captureState('course-editor-no-library', async (context) => {

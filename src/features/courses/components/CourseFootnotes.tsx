@@ -7,7 +7,7 @@ import { getWalkTotal, type Leg } from '@/domain/courseLegs';
 import { spacing } from '@/themes';
 
 export function CourseFootnotes({ legs }: { legs: readonly Leg[] }): ReactElement {
-  const { t } = useTranslation(['common', 'courses']);
+  const { t } = useTranslation();
   return (
     <View style={styles.notes}>
       {getWalkTotal(legs).isEstimated && (
@@ -16,7 +16,7 @@ export function CourseFootnotes({ legs }: { legs: readonly Leg[] }): ReactElemen
         </AppText>
       )}
       <AppText variant="small" color="textMuted">
-        {t('courses:hoursNotice')}
+        {t('hoursNotice')}
       </AppText>
     </View>
   );
