@@ -65,7 +65,7 @@ test('choosing a date on a small phone scrolls its hours clear of the action bar
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 740 });
-  await openLibraryDetail(page);
+  await openLibraryDetail(page, { time: '2027-01-11 12:00' });
 
   await page.getByTestId('status-card').getByRole('radio').nth(2).click();
 
