@@ -161,6 +161,12 @@ describe('title and date', () => {
     expect(screen.getByText('Test Library is closed on Mon, Jan 18.')).toBeOnTheScreen();
   });
 
+  test('a closed library says when it next opens', async () => {
+    await renderEditor(createCourse({ date: '2027-01-18' }), { dataset: CLOSED_ON_MONDAYS });
+
+    expect(screen.getByText('Closed that day · Opens Jan 19 09:00')).toBeOnTheScreen();
+  });
+
   test('the warning moves the course to the next open date', async () => {
     await renderEditor(createCourse({ date: '2027-01-18' }), { dataset: CLOSED_ON_MONDAYS });
 

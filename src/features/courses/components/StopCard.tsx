@@ -8,7 +8,9 @@ import { STATUS_COLORS } from '@/components/statusColors';
 import { Touchable } from '@/components/Touchable';
 import type { LibraryStop, Stop } from '@/domain/course';
 import type { IsoDate } from '@/domain/koreanTime';
+import type { Library } from '@/domain/library';
 import { getDaySchedule } from '@/domain/schedule';
+import { useNextOpening } from '@/hooks/useNextOpening';
 import { joinParts } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useDataset, useLibrary } from '@/stores/datasetStore';
@@ -17,24 +19,30 @@ import { spacing } from '@/themes';
 import { useCourseFormatters } from '../hooks/useCourseFormatters';
 import { StopNumber } from './StopNumber';
 
-function LibraryNote({ stop, date }: { stop: LibraryStop; date?: IsoDate }): ReactElement {
+function HoursOnDate({ library, date }: { library: Library; date: IsoDate }): ReactElement {
   const { t } = useTranslation('courses');
-  const { formatHours, formatKinds } = useFormatters();
-  const { publicHolidays } = useDataset();
-  const library = useLibrary(stop.libraryId);
-  if (!library || !date) {
-    return (
-      <AppText variant="caption" color="textMuted">
-        {library ? joinParts(t('stop.library'), formatKinds(library)) : t('stop.leftCatalog')}
-      </AppText>
-    );
-  }
-  const schedule = getDaySchedule(library, publicHolidays, date);
+  const { formatHours } = useFormatters();
+  const schedule = getDaySchedule(library, useDataset().publicHolidays, date);
+  const nextOpening = useNextOpening(library, schedule.state === 'closed' ? date : null);
   return (
     <AppText variant="captionStrong" color={STATUS_COLORS[schedule.state]}>
       {schedule.state === 'open'
         ? t('stop.open', { hours: formatHours(schedule.hours) })
-        : t(`stop.${schedule.state}`)}
+        : joinParts(t(`stop.${schedule.state}`), nextOpening)}
+    </AppText>
+  );
+}
+
+function LibraryNote({ stop, date }: { stop: LibraryStop; date?: IsoDate }): ReactElement {
+  const { t } = useTranslation('courses');
+  const { formatKinds } = useFormatters();
+  const library = useLibrary(stop.libraryId);
+  if (library && date) {
+    return <HoursOnDate library={library} date={date} />;
+  }
+  return (
+    <AppText variant="caption" color="textMuted">
+      {library ? joinParts(t('stop.library'), formatKinds(library)) : t('stop.leftCatalog')}
     </AppText>
   );
 }
