@@ -10,8 +10,8 @@ import { spacing } from '@/themes';
 
 const FIRST_PROVINCE_INDEX = REGIONS.indexOf('gyeonggi');
 const REGION_GROUPS = [
-  { titleKey: 'region.cities', minWidth: '25%', regions: REGIONS.slice(0, FIRST_PROVINCE_INDEX) },
-  { titleKey: 'region.provinces', minWidth: '33%', regions: REGIONS.slice(FIRST_PROVINCE_INDEX) },
+  { titleKey: 'region.cities', regions: REGIONS.slice(0, FIRST_PROVINCE_INDEX) },
+  { titleKey: 'region.provinces', regions: REGIONS.slice(FIRST_PROVINCE_INDEX) },
 ] as const;
 
 interface RegionSheetProps {
@@ -31,7 +31,7 @@ export function RegionSheet({
   return (
     <Sheet isVisible={isVisible} title={t('region.title')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('region.title')} style={styles.groups}>
-        {REGION_GROUPS.map(({ titleKey, minWidth, regions }) => (
+        {REGION_GROUPS.map(({ titleKey, regions }) => (
           <View key={titleKey} style={styles.group}>
             <AppText variant="captionStrong" color="textMuted">
               {t(titleKey)}
@@ -43,7 +43,7 @@ export function RegionSheet({
                   role="radio"
                   label={t(`common:regions.${region}`)}
                   isSelected={region === selectedRegion}
-                  style={[styles.option, { minWidth }]}
+                  style={styles.option}
                   onPress={() => {
                     onSelect(region);
                     onClose();
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   groups: { gap: spacing.lg },
   group: { gap: spacing.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  option: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  option: { minWidth: '33.3%', paddingHorizontal: spacing.xs },
 });

@@ -14,8 +14,8 @@ dateRange:
 area: '{district}, {region}'
 regions:
   { seoul: Seoul, busan: Busan, daegu: Daegu, incheon: Incheon, gwangju: Gwangju, daejeon: Daejeon, ulsan: Ulsan,
-    sejong: Sejong, gyeonggi: Gyeonggi, gangwon: Gangwon, chungbuk: North Chungcheong, chungnam: South Chungcheong,
-    jeonbuk: Jeonbuk, jeonnam: South Jeolla, gyeongbuk: North Gyeongsang, gyeongnam: South Gyeongsang, jeju: Jeju }
+    sejong: Sejong, gyeonggi: Gyeonggi, gangwon: Gangwon, chungbuk: Chungbuk, chungnam: Chungnam,
+    jeonbuk: Jeonbuk, jeonnam: Jeonnam, gyeongbuk: Gyeongbuk, gyeongnam: Gyeongnam, jeju: Jeju }
 kinds:
   { music: for music, art: for art, pictureBook: for picture books, children: for children, seaside: by the sea,
     forest: in the woods, hanok: in a hanok, literature: for literature, science: for science,
