@@ -12,7 +12,7 @@ from chaekgil.imports.models import ImportedRecord
 from chaekgil.schemas import Schema
 
 MAX_RADIUS_METERS = 5000
-MAX_RESULT_COUNT = 100
+MAX_RESULT_COUNT = 200
 
 RadiusParameter = Annotated[int, Query(ge=1, le=MAX_RADIUS_METERS, description="In meters.")]
 

@@ -22,6 +22,6 @@ def list_nearby_events(
     lng: Longitude,
     radius: RadiusParameter = 2000,
 ) -> Response:
-    """The nearest 100 events that have not ended in Korean time, nearest first."""
+    """The nearest 200 events that have not ended in Korean time, nearest first."""
     parameters = {**get_circle_parameters(lat, lng, radius), "today": today}
     return Response(session.scalar(JSON_QUERY, parameters), media_type="application/json")

@@ -24,7 +24,7 @@ def list_nearby_places(
     radius: RadiusParameter = 1500,
     category: PlaceCategory | None = None,
 ) -> Response:
-    """The nearest 100 places, nearest first. Without `category`, both categories."""
+    """The nearest 200 places, nearest first. Without `category`, both categories."""
     query = CATEGORY_JSON_QUERY if category else JSON_QUERY
     parameters = {**get_circle_parameters(lat, lng, radius), "category": category}
     return Response(session.scalar(query, parameters), media_type="application/json")

@@ -85,10 +85,10 @@ def test_result_equals_a_haversine_scan_nearest_first(add_events, client):
     assert [round(distances[event["title"]]) for event in events] == expected_distances
 
 
-def test_result_is_limited_to_the_nearest_100(add_events, client):
-    add_events(*({"title": index, "lat": get_lat_north_of_center(index)} for index in range(101)))
+def test_result_is_limited_to_the_nearest_200(add_events, client):
+    add_events(*({"title": index, "lat": get_lat_north_of_center(index)} for index in range(201)))
 
-    assert get_titles(client) == [str(index) for index in range(100)]
+    assert get_titles(client) == [str(index) for index in range(200)]
 
 
 @pytest.mark.parametrize(
