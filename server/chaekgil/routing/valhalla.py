@@ -1,11 +1,15 @@
-"""The client of Valhalla's HTTP /route action."""
+"""The client of Valhalla's HTTP /route action.
+
+It uses aiohttp because an httpx request costs as much CPU as the rest of GET /route.
+"""
 
 import logging
 import math
 from collections.abc import AsyncIterator
+from http import HTTPStatus
 from typing import Annotated
 
-import httpx
+import aiohttp
 import polyline
 from fastapi import Depends
 from pydantic import BaseModel, Field, FiniteFloat
@@ -60,30 +64,33 @@ class _ErrorResponse(BaseModel):
     error_code: int
 
 
-async def get_valhalla_client() -> AsyncIterator[httpx.AsyncClient]:
-    async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+async def get_valhalla_client() -> AsyncIterator[aiohttp.ClientSession]:
+    async with aiohttp.ClientSession(timeout=aiohttp.ClientTimeout(TIMEOUT_SECONDS)) as client:
         yield client
 
 
 ValhallaClientDependency = Annotated[
-    httpx.AsyncClient, Depends(get_valhalla_client, scope="lifespan")
+    aiohttp.ClientSession, Depends(get_valhalla_client, scope="lifespan")
 ]
 
 
 async def fetch_walking_route(
-    client: httpx.AsyncClient, base_url: str, origin: Coordinate, destination: Coordinate
+    client: aiohttp.ClientSession, base_url: str, origin: Coordinate, destination: Coordinate
 ) -> WalkingRoute:
     if _measure_meters(origin, destination) > MAX_STRAIGHT_LINE_METERS:
         raise RouteNotFoundError(f"The points are more than {MAX_STRAIGHT_LINE_METERS} m apart.")
     try:
-        response = await client.post(
-            f"{base_url.rstrip('/')}/route", json=_build_request(origin, destination)
-        )
-        if _is_no_route_response(response):
+        async with client.post(
+            f"{base_url.rstrip('/')}/route",
+            json=_build_request(origin, destination),
+            allow_redirects=False,
+        ) as response:
+            body = await response.read()
+        if _is_no_route_response(response.status, body):
             raise RouteNotFoundError
-        trip = _RouteResponse.model_validate_json(response.raise_for_status().content).trip
-        return _convert_trip(trip, origin, destination)
-    except (httpx.HTTPError, ValueError, IndexError) as error:
+        response.raise_for_status()
+        return _convert_trip(_RouteResponse.model_validate_json(body).trip, origin, destination)
+    except (aiohttp.ClientError, TimeoutError, ValueError, IndexError) as error:
         # Only the type is logged, because a validation message would quote coordinates.
         logger.warning("Valhalla request failed: %s", type(error).__name__)
         raise RouterUnavailableError from None
@@ -103,10 +110,10 @@ def _build_request(origin: Coordinate, destination: Coordinate) -> dict[str, obj
     }
 
 
-def _is_no_route_response(response: httpx.Response) -> bool:
+def _is_no_route_response(status_code: int, body: bytes) -> bool:
     return (
-        response.status_code == httpx.codes.BAD_REQUEST
-        and _ErrorResponse.model_validate_json(response.content).error_code in NO_ROUTE_ERROR_CODES
+        status_code == HTTPStatus.BAD_REQUEST
+        and _ErrorResponse.model_validate_json(body).error_code in NO_ROUTE_ERROR_CODES
     )
 
 

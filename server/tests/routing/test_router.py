@@ -4,9 +4,11 @@ Their geometry is © OpenStreetMap contributors (ODbL).
 """
 
 import json
+import socket
+from http.server import BaseHTTPRequestHandler, HTTPServer
 from pathlib import Path
+from threading import Thread
 
-import httpx
 import polyline
 import pytest
 
@@ -18,20 +20,39 @@ OUTSIDE_GRAPH = "35.1587,129.1604"
 
 def load_response(name):
     body = json.loads((RESPONSE_DIRECTORY / f"{name}.json").read_text())
-    return httpx.Response(body.get("status_code", 200), json=body)
+    return body.get("status_code", 200), json.dumps(body)
+
+
+class ValhallaHandler(BaseHTTPRequestHandler):
+    """Responds with the status code and body of `server.handle_route(request_body)`."""
+
+    def do_POST(self):
+        request = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
+        response = self.server.handle_route(request) if self.path == "/route" else (404, "")
+        if response is not None:
+            status_code, body = response
+            self.send_response(status_code)
+            self.end_headers()
+            self.wfile.write(body.encode())
+
+
+def request_route(client, origin=ORIGIN, destination=DESTINATION):
+    return client.get("/route", params={"from": origin, "to": destination})
 
 
 @pytest.fixture
-def get_route(create_client, monkeypatch):
-    """Call GET /route while `handle_request` answers for Valhalla."""
+def get_route(create_client):
+    """Call GET /route while `handle_route` responds for Valhalla. None closes the connection."""
+    with HTTPServer(("127.0.0.1", 0), ValhallaHandler) as server:
+        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
 
-    def get(handle_request, origin=ORIGIN, destination=DESTINATION):
-        mock_handler = httpx.MockTransport(handle_request).handle_async_request
-        monkeypatch.setattr(httpx.AsyncHTTPTransport, "handle_async_request", mock_handler)
-        client = create_client(valhalla_url="http://valhalla.test")
-        return client.get("/route", params={"from": origin, "to": destination})
+        def get(handle_route, **points):
+            server.handle_route = handle_route
+            client = create_client(valhalla_url=f"http://127.0.0.1:{server.server_port}")
+            return request_route(client, **points)
 
-    return get
+        yield get
+        server.shutdown()
 
 
 def test_get_route_returns_minutes_and_distance(get_route):
@@ -67,16 +88,14 @@ def test_get_route_requests_pedestrian_route_at_80_meters_a_minute(get_route):
 
     get_route(lambda request: requests.append(request) or load_response("route_found"))
 
-    body = json.loads(requests[0].content)
-    assert str(requests[0].url) == "http://valhalla.test/route"
+    [body] = requests
     assert body["costing"] == "pedestrian"
     assert body["costing_options"]["pedestrian"]["walking_speed"] == 4.8
 
 
 def test_get_route_returns_404_for_point_outside_graph(get_route):
     def answer_as_valhalla(request):
-        locations = json.loads(request.content)["locations"]
-        has_cutoff = all("search_cutoff" in location for location in locations)
+        has_cutoff = all("search_cutoff" in location for location in request["locations"])
         return load_response("outside_graph" if has_cutoff else "outside_graph_without_cutoff")
 
     response = get_route(answer_as_valhalla, destination=OUTSIDE_GRAPH)
@@ -99,30 +118,36 @@ def test_get_route_returns_404_beyond_20_km_without_calling_valhalla(get_route):
 
 @pytest.mark.parametrize("point_count", [297, 298, 594, 2000])
 def test_get_route_limits_path_to_300_points(get_route, point_count):
-    body = load_response("route_found").json()
+    body = json.loads(load_response("route_found")[1])
     shape = [(35.1556 + index / 1e6, 129.0637) for index in range(point_count)]
     body["trip"]["legs"][0]["shape"] = polyline.encode(shape, 6)
 
-    path = get_route(lambda request: httpx.Response(200, json=body)).json()["path"]
+    path = get_route(lambda request: (200, json.dumps(body))).json()["path"]
 
     assert len(path) <= 300
     assert path[-2]["lat"] == pytest.approx(shape[-1][0], abs=1e-7)
 
 
 def test_get_route_returns_503_without_valhalla_url(create_client):
-    client = create_client(valhalla_url=None)
-
-    response = client.get("/route", params={"from": ORIGIN, "to": DESTINATION})
+    response = request_route(create_client(valhalla_url=None))
 
     assert (response.status_code, response.json()["code"]) == (503, "routerUnavailable")
 
 
-@pytest.mark.parametrize("error_type", [httpx.ConnectError, httpx.ReadTimeout])
-def test_get_route_returns_503_when_valhalla_does_not_answer(get_route, error_type):
-    def raise_error(request):
-        raise error_type("no response")
+def test_get_route_returns_503_when_valhalla_closes_connection(get_route):
+    assert get_route(lambda request: None).status_code == 503
 
-    assert get_route(raise_error).status_code == 503
+
+@pytest.mark.parametrize("is_listening", [False, True], ids=["refused", "timeout"])
+def test_get_route_returns_503_without_response(create_client, monkeypatch, is_listening):
+    monkeypatch.setattr("chaekgil.routing.valhalla.TIMEOUT_SECONDS", 0.1)
+    with socket.socket() as server:
+        server.bind(("127.0.0.1", 0))
+        if is_listening:
+            server.listen()
+        client = create_client(valhalla_url=f"http://127.0.0.1:{server.getsockname()[1]}")
+
+        assert request_route(client).status_code == 503
 
 
 @pytest.mark.parametrize(
@@ -138,11 +163,11 @@ def test_get_route_returns_503_when_valhalla_does_not_answer(get_route, error_ty
     ],
 )
 def test_get_route_returns_503_for_unusable_response(get_route, status_code, body):
-    assert get_route(lambda request: httpx.Response(status_code, text=body)).status_code == 503
+    assert get_route(lambda request: (status_code, body)).status_code == 503
 
 
 def test_get_route_logs_no_coordinates(get_route, caplog):
-    get_route(lambda request: httpx.Response(200, text=request.content.decode()))
+    get_route(lambda request: (200, json.dumps(request)))
 
     assert "Valhalla request failed" in caplog.text
     assert "35.15" not in caplog.text
