@@ -15,6 +15,8 @@ from chaekgil.schemas import Schema, convert_to_camel_case
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
+DATABASE_OUTAGE_HEADERS = {"Retry-After": "5"}
 
 
 class CommandError(Exception):
@@ -80,6 +82,11 @@ def declare_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, An
     return responses
 
 
+def log_database_outage(error: Exception) -> None:
+    cause = str(getattr(error, "orig", error)).partition("\n")[0]
+    logger.error("Database unavailable: %s", cause)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
@@ -103,12 +110,12 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=code, detail=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> Response:
-        cause = str(getattr(error, "orig", error)).partition("\n")[0]
-        logger.error("Database unavailable: %s", cause)
-        return DatabaseUnavailableError(headers={"Retry-After": "5"}).build_response()
+        log_database_outage(error)
+        return DatabaseUnavailableError(headers=DATABASE_OUTAGE_HEADERS).build_response()
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)
 
     # PostgreSQL's message can quote the failing value or row, so only its class is logged.
     @app.exception_handler(exc.StatementError)

@@ -14,4 +14,7 @@ class SharedCourseRecord(Base):
 
     share_id: Mapped[str] = mapped_column(primary_key=True)
     content: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # Both are derived from content when the row is inserted.
+    page_data_json: Mapped[str]
+    preview_png: Mapped[bytes]
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -31,14 +31,9 @@ class OutlineLeg:
     points: list[Point]
     is_estimated: bool
 
-    def format_points(self) -> str:
-        """Return the value of an SVG `points` attribute."""
-        return " ".join(f"{x:.1f},{y:.1f}" for x, y in self.points)
-
 
 @dataclass(frozen=True)
 class Outline:
-    size: Size
     stops: list[OutlineStop]
     legs: list[OutlineLeg]
 
@@ -63,7 +58,6 @@ def project_outline(course: CourseContent, size: Size, margin: int) -> Outline:
         return x, y
 
     return Outline(
-        size=size,
         stops=[
             OutlineStop(number, project_point(stop.coordinate), stop.kind == "library")
             for number, stop in enumerate(course.stops, start=1)

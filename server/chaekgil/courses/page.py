@@ -4,8 +4,7 @@ import base64
 import hashlib
 import re
 from dataclasses import dataclass
-from datetime import timedelta
-from functools import lru_cache
+from datetime import datetime, timedelta
 from pathlib import Path
 from urllib.parse import quote
 
@@ -14,16 +13,13 @@ from markupsafe import Markup
 
 from chaekgil.clock import get_korean_date
 from chaekgil.courses.app_links import StoreLinks
-from chaekgil.courses.outline import Size, project_outline
+from chaekgil.courses.page_data import PageData
 from chaekgil.courses.page_text import PAGE_TEXTS, PageText
 from chaekgil.courses.preview_image import IMAGE_SIZE
-from chaekgil.courses.schemas import CourseContent, CourseStop
-from chaekgil.courses.store import SharedCourse
+from chaekgil.courses.schemas import CourseStop
 from chaekgil.routing.schemas import Coordinate
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
-OUTLINE_SIZE = Size(350, 220)
-OUTLINE_MARGIN = 34
 
 STYLESHEET = (TEMPLATE_DIRECTORY / "page.css").read_text(encoding="utf-8")
 STYLESHEET_HASH = base64.b64encode(hashlib.sha256(STYLESHEET.encode()).digest()).decode()
@@ -50,18 +46,20 @@ class StopRow:
     directions_url: str
 
 
-# A link sent to a group chat is opened many times in a short while.
-@lru_cache(maxsize=64)
 def render_course_page(
-    shared_course: SharedCourse, language: str, page_url: str, app_url: str, store_links: StoreLinks
+    course: PageData,
+    expires_at: datetime,
+    language: str,
+    page_url: str,
+    app_url: str,
+    store_links: StoreLinks,
 ) -> str:
-    course = shared_course.parse_content()
     text = PAGE_TEXTS[language]
     rows = [
         _build_row(stop, language, has_leg=index > 0) for index, stop in enumerate(course.stops)
     ]
     summary = _format_summary(course, text)
-    last_full_day = get_korean_date(shared_course.expires_at) - timedelta(days=1)
+    last_full_day = get_korean_date(expires_at) - timedelta(days=1)
     return environment.get_template("course.html").render(
         text=text,
         title=course.title,
@@ -69,7 +67,7 @@ def render_course_page(
         summary=summary,
         rows=rows,
         is_estimated=_has_estimated_leg(course),
-        outline=project_outline(course, OUTLINE_SIZE, OUTLINE_MARGIN),
+        outline=course.outline,
         expiry=text.expiry.format(text.format_date(last_full_day)),
         page_url=page_url,
         image_size=IMAGE_SIZE,
@@ -78,21 +76,29 @@ def render_course_page(
     )
 
 
-def render_unavailable_page(language: str, store_links: StoreLinks) -> str:
+def render_not_found_page(language: str, store_links: StoreLinks) -> str:
     text = PAGE_TEXTS[language]
+    return _render_error_page(text, text.not_found_title, text.not_found_description, store_links)
+
+
+def render_outage_page(language: str, store_links: StoreLinks) -> str:
+    text = PAGE_TEXTS[language]
+    return _render_error_page(text, text.outage_title, text.outage_description, store_links)
+
+
+def _render_error_page(
+    text: PageText, title: str, description: str, store_links: StoreLinks
+) -> str:
     return environment.get_template("unavailable.html").render(
-        text=text,
-        title=text.unavailable_title,
-        description=text.unavailable_description,
-        store_links=store_links,
+        text=text, title=title, description=description, store_links=store_links
     )
 
 
-def _has_estimated_leg(course: CourseContent) -> bool:
+def _has_estimated_leg(course: PageData) -> bool:
     return any(stop.is_leg_estimated for stop in course.stops[1:])
 
 
-def _format_summary(course: CourseContent, text: PageText) -> str:
+def _format_summary(course: PageData, text: PageText) -> str:
     parts = [text.format_date(course.date)] if course.date else []
     parts.append(text.format_stop_count(len(course.stops)))
     if total_minutes := sum(stop.leg_walk_minutes or 0 for stop in course.stops[1:]):

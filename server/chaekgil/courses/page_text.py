@@ -24,8 +24,10 @@ class PageText:
     estimate_notice: str
     hours_notice: str
     expiry: str
-    unavailable_title: str
-    unavailable_description: str
+    not_found_title: str
+    not_found_description: str
+    outage_title: str
+    outage_description: str
     date_pattern: str
     weekdays: tuple[str, ...]
 
@@ -67,8 +69,10 @@ PAGE_TEXTS = {
         estimate_notice="≈ 표시는 직선거리로 어림한 시간이에요.",
         hours_notice="운영시간은 바뀔 수 있어요. 방문 전에 도서관에 확인해 주세요.",
         expiry="이 링크는 {}까지 열 수 있어요.",
-        unavailable_title="더 이상 볼 수 없는 코스예요",
-        unavailable_description="공유한 코스는 90일 동안 보관돼요. 새 링크를 요청해 보세요.",
+        not_found_title="더 이상 볼 수 없는 코스예요",
+        not_found_description="공유한 코스는 90일 동안 보관돼요. 새 링크를 요청해 보세요.",
+        outage_title="지금은 코스를 불러올 수 없어요",
+        outage_description="일시적인 문제예요. 잠시 후 이 링크를 다시 열어 주세요.",
         date_pattern="{date.year}년 {date.month}월 {date.day}일 ({weekday})",
         weekdays=tuple("월화수목금토일"),
     ),
@@ -91,8 +95,10 @@ PAGE_TEXTS = {
         estimate_notice="Times marked ≈ are estimated from the straight-line distance.",
         hours_notice="Opening hours may change. Check with the library before you go.",
         expiry="This link works until {}.",
-        unavailable_title="This course is no longer available",
-        unavailable_description="Shared courses are kept for 90 days. Ask for a new link.",
+        not_found_title="This course is no longer available",
+        not_found_description="Shared courses are kept for 90 days. Ask for a new link.",
+        outage_title="We can’t load this course right now",
+        outage_description="The problem is temporary. Open this link again in a moment.",
         date_pattern="{weekday}, {date:%b} {date.day}, {date.year}",
         weekdays=("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"),
     ),
@@ -115,8 +121,10 @@ PAGE_TEXTS = {
         estimate_notice="≈ の付いた時間は直線距離からの目安です。",
         hours_notice="開館時間は変更される場合があります。ご来館前にご確認ください。",
         expiry="このリンクは{}まで有効です。",
-        unavailable_title="このコースは公開終了しました",
-        unavailable_description="共有コースの保存期間は90日です。新しいリンクをもらってください。",
+        not_found_title="このコースは公開終了しました",
+        not_found_description="共有コースの保存期間は90日です。新しいリンクをもらってください。",
+        outage_title="現在コースを読み込めません",
+        outage_description="一時的な問題です。しばらくしてからもう一度開いてください。",
         date_pattern="{date.year}年{date.month}月{date.day}日（{weekday}）",
         weekdays=tuple("月火水木金土日"),
     ),
@@ -139,8 +147,10 @@ PAGE_TEXTS = {
         estimate_notice="标有 ≈ 的时间按直线距离估算。",
         hours_notice="开放时间可能变动，前往之前请向图书馆确认。",
         expiry="此链接有效期至{}。",
-        unavailable_title="此路线已失效",
-        unavailable_description="分享的路线保留90天，请索取新链接。",
+        not_found_title="此路线已失效",
+        not_found_description="分享的路线保留90天，请索取新链接。",
+        outage_title="暂时无法加载此路线",
+        outage_description="服务暂时出现问题，请稍后重新打开此链接。",
         date_pattern="{date.year}年{date.month}月{date.day}日 周{weekday}",
         weekdays=tuple("一二三四五六日"),
     ),

@@ -2,13 +2,13 @@
 
 import io
 import math
-from functools import cache, lru_cache
+from functools import cache
 from itertools import product
 
 from PIL import Image, ImageDraw, ImageFont
 
 from chaekgil.courses.outline import OutlineLeg, Point, Size, project_outline
-from chaekgil.courses.store import SharedCourse
+from chaekgil.courses.schemas import CourseContent
 
 # KakaoTalk crops previews to this size.
 IMAGE_SIZE = Size(800, 400)
@@ -32,9 +32,8 @@ PRIMARY_COLOR = "#94501F"
 STOP_FONT = ImageFont.load_default(STOP_RADIUS)
 
 
-@lru_cache(maxsize=64)
-def render_preview_image(shared_course: SharedCourse) -> bytes:
-    outline = project_outline(shared_course.parse_content(), CANVAS_SIZE, MARGIN)
+def render_preview_image(course: CourseContent) -> bytes:
+    outline = project_outline(course, CANVAS_SIZE, MARGIN)
     canvas = _render_background().copy()
     draw = ImageDraw.Draw(canvas)
     for leg in outline.legs:
@@ -45,7 +44,9 @@ def render_preview_image(shared_course: SharedCourse) -> bytes:
         draw.text(stop.point, str(stop.number), SURFACE_COLOR, STOP_FONT, "mm", stroke_width=1)
 
     output = io.BytesIO()
-    canvas.reduce(SUPERSAMPLING_FACTOR).save(output, "PNG")
+    # A palette makes the stored file smaller and faster to encode.
+    image = canvas.reduce(SUPERSAMPLING_FACTOR).quantize(method=Image.Quantize.FASTOCTREE)
+    image.save(output, "PNG")
     return output.getvalue()
 
 

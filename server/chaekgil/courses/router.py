@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path, Request, Response
 
 from chaekgil.clock import NowDependency
 from chaekgil.courses.schemas import CourseContent, CourseShare
-from chaekgil.courses.store import CourseNotFoundError, load_shared_course, save_shared_course
+from chaekgil.courses.store import CourseNotFoundError, load_content_json, save_shared_course
 from chaekgil.database import SessionDependency
 from chaekgil.errors import declare_errors
 from chaekgil.rate_limit import RateLimit, RateLimitExceededError, enforce_rate_limit
@@ -47,7 +47,7 @@ def get_shared_course(
 ) -> Response:
     # The content was validated when it was stored.
     return Response(
-        load_shared_course(session, share_id, now).content_json,
+        load_content_json(session, share_id, now),
         headers={"Cache-Control": "no-store"},
         media_type="application/json",
     )

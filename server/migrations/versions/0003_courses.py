@@ -13,6 +13,8 @@ def upgrade() -> None:
         "shared_courses",
         sa.Column("share_id", sa.Text, primary_key=True),
         sa.Column("content", JSONB, nullable=False),
+        sa.Column("page_data_json", sa.Text, nullable=False),
+        sa.Column("preview_png", sa.LargeBinary, nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False, index=True),
     )
 

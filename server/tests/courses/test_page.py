@@ -2,11 +2,14 @@ import base64
 import hashlib
 import io
 import re
+import socket
 from datetime import timedelta
 
 import pytest
 from PIL import Image
+from sqlalchemy.orm import sessionmaker
 
+from chaekgil.database import create_database_engine, get_session_factory
 from tests.courses.factories import create_library_stop, create_place_stop, share_course
 
 ENGLISH = {"Accept-Language": "en-US,en;q=0.9"}
@@ -39,6 +42,15 @@ def test_page_does_not_mark_routed_leg(client):
     stops = [create_library_stop(), create_place_stop(leg_path=ROUTED_PATH)]
 
     assert "≈" not in get_page(client, stops=stops).text
+
+
+def test_page_draws_each_point_of_routed_leg_between_markers(client):
+    path = [ROUTED_PATH[0], {"lat": 37.584, "lng": 126.966}, ROUTED_PATH[1]]
+
+    page = get_page(client, stops=[create_library_stop(), create_place_stop(leg_path=path)]).text
+
+    assert 'points="114.8,34.0 114.8,186.0 235.2,186.0"' in page
+    assert re.findall(r"translate\((.*)\)", page) == ["235.2,186.0", "114.8,34.0"]
 
 
 def test_page_shows_course_of_one_stop_without_walk(client):
@@ -168,3 +180,28 @@ def test_image_of_expired_course_returns_404(client, clock):
     clock.now += timedelta(days=90)
 
     assert client.get(f"/c/{share_id}/preview.png").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_title"),
+    [
+        ("ko", "지금은 코스를 불러올 수 없어요"),
+        ("en", "We can’t load this course right now"),
+        ("ja", "現在コースを読み込めません"),
+        ("zh", "暂时无法加载此路线"),
+    ],
+)
+def test_page_shows_localized_notice_during_database_outage(client, language, expected_title):
+    share_id = share_course(client)
+    # A bound socket that does not listen refuses connections.
+    with socket.socket() as server:
+        server.bind(("127.0.0.1", 0))
+        engine = create_database_engine(f"postgresql://127.0.0.1:{server.getsockname()[1]}/test")
+        client.app.dependency_overrides[get_session_factory] = lambda: sessionmaker(engine)
+
+        response = client.get(f"/c/{share_id}", headers={"Accept-Language": language})
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
+    assert response.headers["Content-Type"] == "text/html; charset=utf-8"
+    assert response.headers["Content-Security-Policy"].startswith("default-src 'none'")
+    assert f"<h1>{expected_title}</h1>" in response.text

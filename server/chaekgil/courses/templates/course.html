@@ -10,14 +10,14 @@
 
 {% block content %}
 <main>
-  <svg class="outline" viewBox="0 0 {{ outline.size.width }} {{ outline.size.height }}" role="img" aria-label="{{ text.outline_label }}">
+  <svg class="outline" viewBox="{{ outline.view_box }}" role="img" aria-label="{{ text.outline_label }}">
     <pattern id="grid" width="16" height="16" patternUnits="userSpaceOnUse"><circle cx="8" cy="8" r="1" /></pattern>
     <rect width="100%" height="100%" fill="url(#grid)" />
-    {% for leg in outline.legs %}
-    <polyline {% if leg.is_estimated %}class="estimated"{% endif %} points="{{ leg.format_points() }}" />
+    {% for leg in outline.polylines %}
+    <polyline {% if leg.is_estimated %}class="estimated"{% endif %} points="{{ leg.points }}" />
     {% endfor %}
-    {% for stop in outline.stops | reverse %}
-    <g {% if stop.is_library %}class="library"{% endif %} transform="translate({{ stop.point | join(' ') }})">
+    {% for stop in outline.markers | reverse %}
+    <g {% if stop.is_library %}class="library"{% endif %} transform="translate({{ stop.position }})">
       <circle r="14" /><text>{{ stop.number }}</text>
     </g>
     {% endfor %}
