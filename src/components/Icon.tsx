@@ -1,5 +1,5 @@
 import { HugeiconsIcon, type IconSvgElement } from '@hugeicons/react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ThemeColors, useTheme } from '@/themes';
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph,
   size = 20,
   color = 'text',
@@ -26,4 +26,4 @@ export function Icon({
       <HugeiconsIcon icon={glyph} size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

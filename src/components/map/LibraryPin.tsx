@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import type { Size } from '@/domain/mercator';
@@ -22,7 +22,10 @@ export function getPinGeometry(isSelected: boolean): Size & { tipY: number } {
 type LibraryPinProps = { status: PinStatus; isSelected: boolean };
 
 /** Filled when open, outlined when closed and dashed when unknown, so color is not the only cue. */
-export function LibraryPin({ status, isSelected }: LibraryPinProps): ReactElement {
+export const LibraryPin = memo(function LibraryPin({
+  status,
+  isSelected,
+}: LibraryPinProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = getPinGeometry(isSelected);
   const color = {
@@ -52,4 +55,4 @@ export function LibraryPin({ status, isSelected }: LibraryPinProps): ReactElemen
       />
     </Svg>
   );
-}
+});

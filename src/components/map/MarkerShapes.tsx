@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { createThemedStyles, getTextStyle, radii, spacing, THEMES } from '@/themes';
@@ -11,7 +11,7 @@ const USER_LOCATION_COLOR = '#2F6FD6';
 type BadgeTone = 'open' | 'primary' | 'ink';
 
 /** A marker has a fixed size, so its text does not follow the system font scale. */
-export function NumberBadge(props: {
+export const NumberBadge = memo(function NumberBadge(props: {
   value: number;
   tone: BadgeTone;
   hasHalo: boolean;
@@ -31,9 +31,13 @@ export function NumberBadge(props: {
       </View>
     </View>
   );
-}
+});
 
-export function LocationDot({ tone }: { tone: 'user' | 'primary' }): ReactElement {
+export const LocationDot = memo(function LocationDot({
+  tone,
+}: {
+  tone: 'user' | 'primary';
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.centered}>
@@ -43,9 +47,15 @@ export function LocationDot({ tone }: { tone: 'user' | 'primary' }): ReactElemen
       </View>
     </View>
   );
-}
+});
 
-export function TextPill({ text, isStrong }: { text: string; isStrong: boolean }): ReactElement {
+export const TextPill = memo(function TextPill({
+  text,
+  isStrong,
+}: {
+  text: string;
+  isStrong: boolean;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.centered}>
@@ -60,7 +70,7 @@ export function TextPill({ text, isStrong }: { text: string; isStrong: boolean }
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
