@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { usePaneLayout } from '@/hooks/useLayout';
 
@@ -26,9 +26,12 @@ export function useDetailPane<Name extends Exclude<keyof RootParamList, 'Tabs'>>
 
   const openDetail = useCallback(
     (params: RootParamList[Name]) => {
-      setSelection(params);
-      if (!isWide) {
+      if (isWide) {
+        setSelection(params);
+      } else {
         navigation.dispatch(CommonActions.navigate(routeName, params));
+        // The pushed screen covers the tab, so the tab's re-render must not delay it.
+        startTransition(() => setSelection(params));
       }
     },
     [isWide, navigation, routeName],

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,10 @@ export function MapScreen(): ReactElement {
   const { sheetTop, animatedIndex, sheetIndex } = useSheetPosition(layout.halfSheetTop);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const coveredHeight = layout.snapPoints[Math.min(sheetIndex, SHEET_INDEXES.half)];
+  const mapPadding = useMemo(
+    () => ({ ...layout.padding, bottom: coveredHeight }),
+    [layout.padding, coveredHeight],
+  );
 
   return (
     <TwoPane
@@ -48,7 +52,7 @@ export function MapScreen(): ReactElement {
           ref={mapRef}
           camera={viewport.camera}
           libraries={nearby.matchingLibraries}
-          padding={{ ...layout.padding, bottom: coveredHeight }}
+          padding={mapPadding}
           searchedName={screen.searchedName}
           selectedLibraryId={selectedLibraryId}
           sheetTop={sheetTop}

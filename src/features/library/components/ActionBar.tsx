@@ -29,7 +29,8 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
   const { t, localize } = useLibraryText();
   const { colors } = useTheme();
   const clearance = useFloatingBarClearance();
-  const [isCourseSheetVisible, setIsCourseSheetVisible] = useState(false);
+  // Undefined until the sheet first opens, so that opening the detail does not mount it.
+  const [isCourseSheetVisible, setIsCourseSheetVisible] = useState<boolean>();
   const { nameI18n, lat, lng } = library;
 
   return (
@@ -62,12 +63,14 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
           }
         />
       </FloatingBar>
-      <AddToCourseSheet
-        library={library}
-        date={date}
-        isVisible={isCourseSheetVisible}
-        onClose={() => setIsCourseSheetVisible(false)}
-      />
+      {isCourseSheetVisible !== undefined && (
+        <AddToCourseSheet
+          library={library}
+          date={date}
+          isVisible={isCourseSheetVisible}
+          onClose={() => setIsCourseSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MapCanvas, type MapCanvasProps } from '@/components/map';
@@ -9,7 +9,7 @@ type LibraryMapProps = MapMarkerOptions &
   Pick<MapCanvasProps, 'ref' | 'padding' | 'sheetTop' | 'onCameraSettled'>;
 
 /** A component of its own, so that a library opening or closing does not re-render the screen. */
-export function LibraryMap({
+export const LibraryMap = memo(function LibraryMap({
   ref,
   padding,
   sheetTop,
@@ -27,4 +27,4 @@ export function LibraryMap({
       onCameraSettled={onCameraSettled}
     />
   );
-}
+});

@@ -31,6 +31,7 @@ export interface MapScreenState {
   /** Absent once the user has followed the banner's advice and searched. */
   bannerProblem: LocationProblem | undefined;
   isLocating: boolean;
+  /** Absent on a narrow screen, where the detail covers the map and the list. */
   selectedLibraryId: string | undefined;
   openLibrary: (libraryId: string) => void;
   openLibraryFromList: (libraryId: string) => void;
@@ -131,7 +132,7 @@ export function useMapScreen(): MapScreenState {
     searchedName,
     bannerProblem: searchedCoordinate ? undefined : problem,
     isLocating,
-    selectedLibraryId: selection?.libraryId,
+    selectedLibraryId: isWide ? selection?.libraryId : undefined,
     openLibrary,
     openLibraryFromList,
     closeLibrary: closeDetail,
