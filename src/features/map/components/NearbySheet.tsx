@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
-import { memo, type ReactElement, type RefObject, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -21,7 +21,11 @@ import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, MIN_TOUCH_TARGET, spacing
 
 import { SHEET_INDEXES } from '../hooks/useMapLayout';
 import type { NearbyLibrary } from '../hooks/useNearbyLibraries';
+import { useStagedItems } from '../hooks/useStagedItems';
 import { OutdatedChip } from './OutdatedChip';
+
+/** The rows that a phone shows in the sheet. */
+const VISIBLE_ROW_COUNTS = { half: 4, expanded: 8 };
 
 interface NearbySheetProps {
   sheetRef: RefObject<BottomSheet | null>;
@@ -34,6 +38,10 @@ interface NearbySheetProps {
   selectedLibraryId: string | undefined;
   onLibraryPress: (libraryId: string) => void;
   onClearFilters: () => void;
+}
+
+function getLibraryKey({ item }: NearbyLibrary): string {
+  return item.id;
 }
 
 export const NearbySheet = memo(function NearbySheet({
@@ -52,6 +60,22 @@ export const NearbySheet = memo(function NearbySheet({
   const { t } = useTranslation('map');
   const paddingBottom = useFloatingBarClearance();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const stagedLibraries = useStagedItems(
+    libraries,
+    isExpanded ? VISIBLE_ROW_COUNTS.expanded : VISIBLE_ROW_COUNTS.half,
+    getLibraryKey,
+  );
+  const renderItem = useCallback(
+    ({ item: { item, distanceMeters } }: { item: NearbyLibrary }) => (
+      <LibraryRow
+        library={item}
+        distanceMeters={distanceMeters}
+        isSelected={item.id === selectedLibraryId}
+        onPress={onLibraryPress}
+      />
+    ),
+    [onLibraryPress, selectedLibraryId],
+  );
 
   // A new origin or filter starts the list over; a dataset refresh or a new day does not.
   const listIdentity = libraries.map(({ item }) => item.id).join();
@@ -114,17 +138,10 @@ export const NearbySheet = memo(function NearbySheet({
       <BottomSheetFlatList
         ref={listRef}
         testID="nearby-list"
-        data={libraries}
-        extraData={selectedLibraryId}
-        keyExtractor={({ item }: NearbyLibrary) => item.id}
-        renderItem={({ item: { item, distanceMeters } }: { item: NearbyLibrary }) => (
-          <LibraryRow
-            library={item}
-            distanceMeters={distanceMeters}
-            isSelected={item.id === selectedLibraryId}
-            onPress={onLibraryPress}
-          />
-        )}
+        data={stagedLibraries}
+        keyExtractor={getLibraryKey}
+        renderItem={renderItem}
+        strictMode
         initialNumToRender={6}
         maxToRenderPerBatch={2}
         windowSize={5}
