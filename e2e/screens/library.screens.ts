@@ -5,7 +5,7 @@ import { createSampleEvents } from '../../dev/fakeServer/sampleEvents';
 import type { Program } from '../../src/domain/library';
 import { createProgram } from '../../src/testing/activityFactories';
 import { dataset, expect } from '../support/app';
-import { captureState } from '../support/captureState';
+import { captureState, type StateContext } from '../support/captureState';
 import {
   BASE_LIBRARY,
   type DetailOptions,
@@ -13,8 +13,6 @@ import {
   scrollToSection,
   servePictures,
 } from '../support/libraryDetail';
-
-type StateContext = Parameters<Parameters<typeof captureState>[1]>[0];
 
 interface StateOptions extends DetailOptions {
   fault?: Fault;

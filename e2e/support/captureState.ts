@@ -39,6 +39,17 @@ function parseSize(size: string) {
   return { width, height };
 }
 
+/** Playwright scrolls clipped views to reach a sheet that is still moving. A phone cannot. */
+function resetClippedViews(page: Page) {
+  return page.evaluate(() => {
+    for (const view of document.querySelectorAll('div')) {
+      if (view.scrollTop > 0 && getComputedStyle(view).overflow === 'hidden') {
+        view.scrollTop = 0;
+      }
+    }
+  });
+}
+
 /**
  * Registers a screen state. `arrange` launches the app and reaches the state, once for each
  * language and size. Every capture is also audited for unlabelled, small and clipped controls.
@@ -51,6 +62,7 @@ export function captureState(name: string, arrange: (context: StateContext) => P
 
         test(`${name} ${language} ${size}`, async ({ page, fakeServer }) => {
           await arrange({ page, fakeServer, language, t: i18n.getFixedT(language, NAMESPACES) });
+          await resetClippedViews(page);
           for (const colorScheme of THEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(SETTLE_TIME_MS);
