@@ -18,3 +18,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A phone keeps a covered screen's layout. Without it, the map's sheet loses its position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -186,3 +186,17 @@ test('rotating a tablet keeps the selection and the camera', async ({ page }) =>
     page.getByRole('button', { name: `${library.nameI18n.en}, ` }).first(),
   ).toBeInViewport();
 });
+
+test('the list is where it was after returning from a detail', async ({ page }) => {
+  await launchApp(page, { location: nineToSixLibrary });
+  const firstRow = getRows(page).first();
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
+  await firstRow.click();
+  await page.getByTestId('access').waitFor();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  // A sheet that lost its position would be moving during this time.
+  await page.waitForTimeout(1000);
+
+  await expect(getRows(page).nth(1)).toBeInViewport({ ratio: 1 });
+});
