@@ -20,6 +20,18 @@ async function dragBy(page: Page, locator: Locator, offset: { x: number; y: numb
   await page.mouse.up();
 }
 
+/** The list ignores touches until it has measured its stops and positioned them absolutely. */
+function waitUntilSortable(page: Page) {
+  return page.waitForFunction(() => {
+    const [firstStop, secondStop] = document.querySelectorAll('[data-testid=course-stop]');
+    let item = firstStop;
+    while (!item.parentElement!.contains(secondStop)) {
+      item = item.parentElement!;
+    }
+    return getComputedStyle(item).position === 'absolute';
+  });
+}
+
 async function addNearestRestaurant(page: Page) {
   await getButton(page, 'Add stop').click();
   await page.getByRole('radio', { name: 'Restaurants' }).click();
@@ -58,6 +70,7 @@ test('acceptance check 6: an 11th stop is refused with "Max 10 stops"', async ({
 
 test('dragging a stop reorders the course', async ({ page, fakeServer }) => {
   await launchEditor(page, createStoredCourse(), { apiUrl: fakeServer.url });
+  await waitUntilSortable(page);
 
   await dragBy(page, page.getByTestId('drag-handle').first(), { x: 0, y: 125 });
 
