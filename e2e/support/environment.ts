@@ -7,7 +7,8 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 export const APP_URL = process.env.E2E_APP_URL ?? 'http://localhost:8101';
 export const API_URL = process.env.E2E_API_URL ?? 'http://localhost:8100';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens a page in about half the time of the full browser. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
