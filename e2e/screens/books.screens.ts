@@ -2,9 +2,7 @@ import type { Fault } from '../../dev/fakeServer/fakeServer';
 import { createSampleRanking } from '../../dev/fakeServer/sampleRanking';
 import type { BookRanking } from '../../src/domain/books';
 import { expect, launchApp } from '../support/app';
-import { captureState } from '../support/captureState';
-
-type StateContext = Parameters<Parameters<typeof captureState>[1]>[0];
+import { captureState, type StateContext } from '../support/captureState';
 
 interface BooksOptions {
   /** Served by the fake server. Without it or a fault, the real server answers. */

@@ -1,12 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TwoPane } from '@/components/TwoPane';
 import { LibraryDetail } from '@/features/library/LibraryDetail';
-import { useBackAction } from '@/hooks/useBackAction';
-import { useStorageWrite } from '@/hooks/useStorageWrite';
-import { setBookRegion } from '@/stores/bookFilterStore';
 
 import { BookDetail } from './BookDetail';
 import { RankingList } from './components/RankingList';
@@ -15,11 +11,8 @@ import { useBooksScreen } from './hooks/useBooksScreen';
 
 export function BooksScreen(): ReactElement {
   const { t } = useTranslation('books');
-  const runWrite = useStorageWrite();
   const screen = useBooksScreen();
-  const { selection, libraryId, setLibraryId } = screen;
-  const closeLibrary = (): void => setLibraryId(null);
-  useBackAction(useIsFocused() && selection !== null && libraryId !== null, closeLibrary);
+  const { selection, libraryId } = screen;
 
   function renderDetail(): ReactNode {
     if (!selection) {
@@ -29,11 +22,11 @@ export function BooksScreen(): ReactElement {
       <BookDetail
         key={selection.book.isbn}
         selection={selection}
-        onOpenLibrary={setLibraryId}
+        onOpenLibrary={screen.openLibrary}
         onClose={screen.closeBook}
       />
     ) : (
-      <LibraryDetail libraryId={libraryId} isPushed onClose={closeLibrary} />
+      <LibraryDetail libraryId={libraryId} isPushed onClose={screen.closeLibrary} />
     );
   }
 
@@ -56,7 +49,7 @@ export function BooksScreen(): ReactElement {
       <RegionSheet
         isVisible={screen.isRegionSheetVisible}
         selectedRegion={screen.filter.region}
-        onSelect={(region) => runWrite(() => setBookRegion(region))}
+        onSelect={screen.selectRegion}
         onClose={() => screen.setIsRegionSheetVisible(false)}
       />
     </TwoPane>

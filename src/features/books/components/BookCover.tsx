@@ -19,7 +19,7 @@ export function getCoverHeight(width: number): number {
 }
 
 /**
- * Shows a typeset cover until the image has loaded, and for good if it fails. The image keeps
+ * Shows a typeset cover unless the image at `book.coverUrl` has loaded. The image keeps
  * its proportions, because many picture books are wider than tall.
  */
 export function BookCover({ book, width, isOnShelf = false }: BookCoverProps): ReactElement {

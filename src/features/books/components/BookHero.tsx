@@ -18,7 +18,7 @@ export const HERO_TITLE_OFFSET = getCoverHeight(COVER_WIDTH) + 64;
 
 export function BookHero({ book, region, ageGroup, source }: BookSelection): ReactElement {
   const { t } = useTranslation(['books', 'common']);
-  const edition = joinParts(useBookFormatters().formatVolume(book), book.subtitle);
+  const edition = useBookFormatters().formatEdition(book);
 
   return (
     <View style={styles.hero}>

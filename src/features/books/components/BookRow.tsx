@@ -6,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { getHoldingsState, type PopularBook } from '@/domain/books';
-import { joinParts } from '@/i18n/formatters';
 import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, spacing } from '@/themes';
 
 import { useBookFormatters } from '../hooks/useBookFormatters';
@@ -28,8 +27,7 @@ export const BookRow = memo(function BookRow({
   onPress,
 }: BookRowProps): ReactElement {
   const styles = useStyles();
-  const { describeBook, formatHoldings, formatVolume } = useBookFormatters();
-  const edition = joinParts(formatVolume(book), book.subtitle);
+  const { describeBook, formatEdition, formatHoldings } = useBookFormatters();
 
   return (
     <Touchable
@@ -52,7 +50,7 @@ export const BookRow = memo(function BookRow({
         <AppText variant="subheading" numberOfLines={2}>
           {book.title}
         </AppText>
-        {[edition, book.author].filter(Boolean).map((line, index) => (
+        {[formatEdition(book), book.author].filter(Boolean).map((line, index) => (
           <AppText key={index} variant="caption" color="textMuted" numberOfLines={1}>
             {line}
           </AppText>

@@ -1,4 +1,4 @@
-import WifiDisconnected02Icon from '@hugeicons/core-free-icons/WifiDisconnected02Icon';
+import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
@@ -66,7 +66,7 @@ export function RankingList({
           <>
             <RankingHeader filter={filter} ranking={ranking} onChooseRegion={onChooseRegion} />
             {hasBooks && !isOnline && (
-              <Footnote icon={WifiDisconnected02Icon} text={t('offline')} />
+              <Footnote icon={WifiDisconnected01Icon} text={t('offline')} />
             )}
             {hasBooks && (
               <Shelf

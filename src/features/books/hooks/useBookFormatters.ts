@@ -14,6 +14,8 @@ export interface BookFormatters {
   formatSubtitle: (ranking: BookRanking | undefined, today: IsoDate) => string;
   /** "Vol. 2" */
   formatVolume: (book: PopularBook) => string | undefined;
+  /** "Vol. 2 · A subtitle", or an empty string. */
+  formatEdition: (book: PopularBook) => string;
   /** "At 3 libraries", "Not checked yet" */
   formatHoldings: (book: PopularBook) => string;
   /** The accessible name of a book in a ranking. */
@@ -37,11 +39,13 @@ export function useBookFormatters(): BookFormatters {
 
   const formatVolume = ({ volume }: PopularBook): string | undefined =>
     volume && t('volume', { volume });
+  const formatEdition = (book: PopularBook): string => joinParts(formatVolume(book), book.subtitle);
   const formatHoldings = (book: PopularBook): string =>
     t(`holdings.${getHoldingsState(book)}`, { count: book.holdingLibraryIds.length });
 
   return {
     formatVolume,
+    formatEdition,
     formatHoldings,
     formatSubtitle: (ranking, today) =>
       ranking?.period
@@ -53,8 +57,7 @@ export function useBookFormatters(): BookFormatters {
       joinParts(
         t('rank', { rank: book.rank }),
         book.title,
-        formatVolume(book),
-        book.subtitle,
+        formatEdition(book),
         book.author,
         formatHoldings(book),
       ),

@@ -1,22 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import type { BookFilter, BookRanking, BookSelection, PopularBook } from '@/domain/books';
+import type { Region } from '@/domain/library';
+import { useBackAction } from '@/hooks/useBackAction';
 import { usePaneLayout } from '@/hooks/useLayout';
+import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { useDetailPane } from '@/navigation/useDetailPane';
 import { useBookRanking } from '@/queries/useBookRanking';
-import { useBookFilter } from '@/stores/bookFilterStore';
+import { setBookRegion, useBookFilter } from '@/stores/bookFilterStore';
 
 export interface BooksScreenState {
   filter: BookFilter;
+  selectRegion: (region: Region) => void;
   rankingQuery: UseQueryResult<BookRanking>;
   selection: BookSelection | null;
   openBook: (book: PopularBook) => void;
   closeBook: () => void;
   /** The library that covers the book in the right pane. */
   libraryId: string | null;
-  setLibraryId: (libraryId: string | null) => void;
+  openLibrary: (libraryId: string) => void;
+  closeLibrary: () => void;
   isRegionSheetVisible: boolean;
   setIsRegionSheetVisible: (isVisible: boolean) => void;
 }
@@ -24,6 +29,7 @@ export interface BooksScreenState {
 export function useBooksScreen(): BooksScreenState {
   const navigation = useNavigation();
   const { isWide } = usePaneLayout();
+  const runWrite = useStorageWrite();
   const filter = useBookFilter();
   const rankingQuery = useBookRanking(filter);
   const source = rankingQuery.data?.source;
@@ -38,6 +44,9 @@ export function useBooksScreen(): BooksScreenState {
     },
     [filter, openDetail, source],
   );
+
+  const closeLibrary = (): void => setLibraryId(null);
+  useBackAction(useIsFocused() && selection !== null && libraryId !== null, closeLibrary);
 
   // When the device folds, useDetailPane pushes the book, and its library goes on top.
   const pushLibrary = useEffectEvent(() => {
@@ -56,12 +65,14 @@ export function useBooksScreen(): BooksScreenState {
 
   return {
     filter,
+    selectRegion: (region) => runWrite(() => setBookRegion(region)),
     rankingQuery,
     selection,
     openBook,
     closeBook: closeDetail,
     libraryId,
-    setLibraryId,
+    openLibrary: setLibraryId,
+    closeLibrary,
     isRegionSheetVisible,
     setIsRegionSheetVisible,
   };
