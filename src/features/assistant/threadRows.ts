@@ -34,12 +34,10 @@ function buildQuestionRows(message: ChatMessage, state: ThreadState): ThreadRow[
 function buildAnswerRows(answer: ChatMessage, state: ThreadState): ThreadRow[] {
   const entries = findLibrariesByIds(state.libraries, answer.libraryIds, state.origin);
   const isExpanded = state.expandedAnswerIds.includes(answer.id);
+  const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_CARD_COUNT);
   const rows: ThreadRow[] = [{ key: answer.id, type: 'answer', text: answer.text }];
 
-  for (const { item, distanceMeters } of entries.slice(
-    0,
-    isExpanded ? undefined : COLLAPSED_CARD_COUNT,
-  )) {
+  for (const { item, distanceMeters } of visibleEntries) {
     const key = `${answer.id}/${item.id}`;
     rows.push({ key, type: 'card', library: item, distanceMeters, date: answer.targetDate });
   }

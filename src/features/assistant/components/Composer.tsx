@@ -32,8 +32,7 @@ export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
   const [text, setText] = useState('');
 
   const length = getQuestionLength(text);
-  const limit = MAX_QUESTION_LENGTH;
-  const isTooLong = length > limit;
+  const isTooLong = length > MAX_QUESTION_LENGTH;
   const canSend = !isAnswering && isValidQuestion(text);
 
   function sendText(): void {
@@ -54,17 +53,17 @@ export function Composer({ isAnswering, onSend }: ComposerProps): ReactElement {
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={styles.error}
             >
-              {t('composer.tooLong', { limit })}
+              {t('composer.tooLong', { limit: MAX_QUESTION_LENGTH })}
             </AppText>
           )}
           <AppText
-            aria-label={t('composer.counter', { length, limit })}
+            aria-label={t('composer.counter', { length, limit: MAX_QUESTION_LENGTH })}
             variant="small"
             color={isTooLong ? 'statusClosed' : 'textMuted'}
             isTabular
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
-            {`${length}/${limit}`}
+            {`${length}/${MAX_QUESTION_LENGTH}`}
           </AppText>
         </View>
       )}
