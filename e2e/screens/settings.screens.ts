@@ -1,13 +1,14 @@
-import { launchApp } from '../support/app';
+import { createChatMessage } from '../../src/testing/chatFactories';
+import { launchApp, type LaunchOptions } from '../support/app';
 import { captureState, type StateContext } from '../support/captureState';
 
-async function openSettings({ page, t }: StateContext, apiUrl?: string) {
-  await launchApp(page, { apiUrl });
+async function openSettings({ page, t }: StateContext, options?: LaunchOptions) {
+  await launchApp(page, options);
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
 }
 
-async function openRow(context: StateContext, name: string) {
-  await openSettings(context);
+async function openRow(context: StateContext, name: string, options?: LaunchOptions) {
+  await openSettings(context, options);
   await context.page.getByRole('button', { name }).click();
 }
 
@@ -15,7 +16,7 @@ captureState('settings', openSettings);
 
 captureState('settings-outdated', async (context) => {
   context.fakeServer.setFault('refused');
-  await openSettings(context, context.fakeServer.url);
+  await openSettings(context, { apiUrl: context.fakeServer.url });
 });
 
 captureState('settings-language', (context) =>
@@ -39,16 +40,8 @@ captureState('settings-contact-fallback', async (context) => {
   await page.getByRole('button', { name: t('settings:contact.send') }).click();
 });
 
-captureState('settings-clear-chat', async ({ page, t }) => {
-  const message = {
-    id: '1',
-    role: 'user',
-    text: '?',
-    libraryIds: [],
-    status: 'done',
-    createdAt: '',
-  };
-  await launchApp(page, { storedStates: { chat: { messages: [message] } } });
-  await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
-  await page.getByRole('button', { name: t('settings:chat.label') }).click();
-});
+captureState('settings-clear-chat', (context) =>
+  openRow(context, context.t('settings:chat.label'), {
+    storedStates: { chat: { messages: [createChatMessage()] } },
+  }),
+);

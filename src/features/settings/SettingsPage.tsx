@@ -1,3 +1,4 @@
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { BackButton } from '@/components/BackButton';
+import { IconButton } from '@/components/IconButton';
 import type { RootParamList, RootScreenProps } from '@/navigation/routes';
 import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, MAX_CONTENT_WIDTH, spacing } from '@/themes';
 
@@ -12,21 +14,25 @@ import { ContactForm } from './components/ContactForm';
 import { CreditList } from './components/CreditList';
 
 type SettingsPageProps = RootParamList['SettingsPage'] & {
-  /** In the right pane, the window's left inset does not apply. */
-  isInPane?: boolean;
+  /** On the stack, the corner button is a back arrow. In a pane, it closes the pane. */
+  isPushed?: boolean;
   onClose: () => void;
 };
 
-export function SettingsPage({ page, isInPane = false, onClose }: SettingsPageProps): ReactElement {
+export function SettingsPage({ page, isPushed = false, onClose }: SettingsPageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { t } = useTranslation('settings');
-  const sideInsets = { paddingLeft: isInPane ? 0 : insets.left, paddingRight: insets.right };
+  const { t } = useTranslation(['settings', 'common']);
+  const sideInsets = { paddingLeft: isPushed ? insets.left : 0, paddingRight: insets.right };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, sideInsets]}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-        <BackButton onPress={onClose} />
+        {isPushed ? (
+          <BackButton onPress={onClose} />
+        ) : (
+          <IconButton icon={Cancel01Icon} label={t('common:actions.close')} onPress={onClose} />
+        )}
         <AppText
           role="heading"
           variant="heading"
@@ -50,7 +56,7 @@ export function SettingsPageScreen({
   route,
   navigation,
 }: RootScreenProps<'SettingsPage'>): ReactElement {
-  return <SettingsPage {...route.params} onClose={navigation.goBack} />;
+  return <SettingsPage {...route.params} isPushed onClose={navigation.goBack} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -6,6 +6,7 @@ import { useContactDraftStore } from '@/stores/contactDraftStore';
 import { createDataset } from '@/testing/factories';
 import { failStorageWrites } from '@/testing/fakeAdapters';
 import { stubApi } from '@/testing/fakeApi';
+import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-clipboard');
@@ -17,11 +18,6 @@ async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await screen.findByText('Display');
   return result;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function sendContactMessage(message: string, result: 'sent' | 'unconfirmed' | 'unavailable') {
@@ -56,7 +52,7 @@ test('refreshing shows the downloaded version', async () => {
   expect(await screen.findByText('Library data 900.2')).toBeOnTheScreen();
 });
 
-test('a failed refresh says so', async () => {
+test('a failed refresh shows an error', async () => {
   await openSettings();
   stubApi({});
   await pressButton(/Library data/);
@@ -87,6 +83,23 @@ test('the contact form opens the mail composer with the message', async () => {
       body: expect.stringMatching(/^Closed at five\n/),
     }),
   );
+});
+
+test('a second press does not open the mail composer again', async () => {
+  const compose = jest.fn(() => new Promise<never>(() => undefined));
+  await openSettings({ adapters: { mail: { compose } } });
+  await pressButton('Contact us');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Closed at five');
+  await pressButton('Continue in Mail');
+  await pressButton('Continue in Mail');
+  expect(compose).toHaveBeenCalledTimes(1);
+});
+
+test('a page in the right pane has a Close button', async () => {
+  await openSettings({ window: { width: 1180, height: 820 } });
+  await pressButton('Contact us');
+  await pressButton('Close');
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
 test('the contact form refuses a blank message', async () => {

@@ -39,9 +39,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TwoPane
       detail={
-        selection && (
-          <SettingsPage key={selection.page} {...selection} isInPane onClose={closeDetail} />
-        )
+        selection && <SettingsPage key={selection.page} {...selection} onClose={closeDetail} />
       }
       emptyDetail={{ illustration: 'library', message: t('emptyPane') }}
     >

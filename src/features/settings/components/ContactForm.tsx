@@ -44,12 +44,13 @@ export function ContactForm(): ReactElement {
         <View style={styles.labelRow}>
           <AppText variant="bodyStrong">{t('message')}</AppText>
           <AppText variant="caption" color="textMuted" isTabular>
-            {[draft.message.length, MAX_MESSAGE_LENGTH].join('/')}
+            {`${draft.message.length}/${MAX_MESSAGE_LENGTH}`}
           </AppText>
         </View>
         <TextInput
           multiline
           aria-label={t('message')}
+          maxFontSizeMultiplier={2}
           maxLength={MAX_MESSAGE_LENGTH}
           placeholder={t('placeholder')}
           placeholderTextColor={colors.textMuted}
@@ -57,7 +58,7 @@ export function ContactForm(): ReactElement {
           value={draft.message}
           style={[
             cardStyles.card,
-            getTextStyle('body', t('message')),
+            getTextStyle('body', draft.message || t('placeholder')),
             styles.input,
             form.isMessageMissing && styles.invalidInput,
           ]}
@@ -69,7 +70,12 @@ export function ContactForm(): ReactElement {
           </AppText>
         )}
       </View>
-      <Button icon={Mail01Icon} label={t('send')} onPress={form.sendMessage} />
+      <Button
+        icon={Mail01Icon}
+        label={t('send')}
+        isLoading={form.isComposing}
+        onPress={form.sendMessage}
+      />
       <MailFallbackSheet
         isVisible={form.isFallbackVisible}
         recipient={form.recipient}

@@ -20,11 +20,11 @@ export function DataVersionRow(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { version, libraries } = useDataset();
   const { isOutdated, isRefreshing, refreshDataset } = useDatasetRefresh();
-  const result = isOutdated
+  const statusText = isOutdated
     ? t('common:dataOutdated')
     : t('data.current', { libraryCount: libraries.length });
 
-  async function handlePress(): Promise<void> {
+  async function checkForUpdates(): Promise<void> {
     showToast({ message: t((await refreshDataset()) ? 'data.refreshed' : 'data.refreshFailed') });
   }
 
@@ -32,12 +32,12 @@ export function DataVersionRow(): ReactElement {
     <SettingsRow
       icon={LibraryIcon}
       label={t('data.version', { version: formatDatasetVersion(version) })}
-      caption={isRefreshing ? t('data.checking') : result}
+      caption={isRefreshing ? t('data.checking') : statusText}
       captionColor={isOutdated ? 'statusUnknown' : 'textMuted'}
       trailingIcon={RefreshIcon}
       accessibilityHint={t('data.refresh')}
       aria-busy={isRefreshing}
-      onPress={handlePress}
+      onPress={checkForUpdates}
     />
   );
 }

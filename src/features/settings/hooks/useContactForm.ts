@@ -12,6 +12,8 @@ interface ContactFormState {
   /** The message followed by the app and dataset versions. */
   body: string;
   isMessageMissing: boolean;
+  /** Whether the mail composer is open. On iOS, a second call to open it throws. */
+  isComposing: boolean;
   isFallbackVisible: boolean;
   updateDraft: (changes: Partial<ContactDraft>) => void;
   closeFallback: () => void;
@@ -24,7 +26,8 @@ export function useContactForm(): ContactFormState {
   const { mail } = useAdapters();
   const { version } = useDataset();
   const { topic, message } = useContactDraftStore();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
+  const [isComposing, setIsComposing] = useState(false);
   const [isFallbackVisible, setIsFallbackVisible] = useState(false);
 
   const recipient: string = Constants.expoConfig?.extra?.contactEmail ?? '';
@@ -33,12 +36,14 @@ export function useContactForm(): ContactFormState {
   const isEmpty = message.trim() === '';
 
   async function sendMessage(): Promise<void> {
-    setHasSubmitted(isEmpty);
+    setWasSubmittedEmpty(isEmpty);
     if (isEmpty) {
       return;
     }
     const subject = t(`contact.topics.${topic}`);
+    setIsComposing(true);
     const result = await mail.compose({ recipient, subject, body }).catch(() => 'unavailable');
+    setIsComposing(false);
     setIsFallbackVisible(result === 'unavailable');
     if (result === 'sent') {
       runWrite(() => useContactDraftStore.setState({ message: '' }), {
@@ -50,7 +55,8 @@ export function useContactForm(): ContactFormState {
   return {
     recipient,
     body,
-    isMessageMissing: hasSubmitted && isEmpty,
+    isMessageMissing: wasSubmittedEmpty && isEmpty,
+    isComposing,
     isFallbackVisible,
     updateDraft: (changes) => runWrite(() => useContactDraftStore.setState(changes)),
     closeFallback: () => setIsFallbackVisible(false),
