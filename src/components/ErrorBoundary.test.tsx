@@ -5,7 +5,7 @@ import { renderComponent } from '@/testing/renderApp';
 
 import { ErrorBoundary } from './ErrorBoundary';
 
-test('offers a way back after a render error', async () => {
+test('mounts its children again when reset after a render error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   let shouldThrow = true;
   function Content() {

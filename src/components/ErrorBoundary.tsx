@@ -1,20 +1,23 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { createThemedStyles } from '@/themes';
 
 import { StateView } from './StateView';
 
 function CrashNotice({ onReset }: { onReset: () => void }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <StateView
-      illustration="error"
-      title={t('crash.title')}
-      message={t('crash.message')}
-      action={{ label: t('crash.action'), onPress: onReset }}
-      style={useStyles().screen}
-    />
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StateView
+        illustration="error"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('crash.action'), onPress: onReset }}
+      />
+    </ScrollView>
   );
 }
 
@@ -37,4 +40,5 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background, flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center' },
 }));
