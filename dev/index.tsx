@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { i18n } from '@/i18n/i18n';
 
 import { previewAdapters } from './adapters';
+import { keepKoreanWords } from './keepKoreanWords';
 
 /** `?api=` points the preview at another server, such as the fake one. */
 const apiUrl =
@@ -20,4 +21,5 @@ function Preview(): ReactElement {
   return <App adapters={previewAdapters} apiUrl={apiUrl} />;
 }
 
+keepKoreanWords();
 registerRootComponent(Preview);

@@ -1,12 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
+  createThemedStyles,
   getTextStyle,
   joinHangulSyllables,
   type TextVariant,
   type ThemeColors,
-  useTheme,
 } from '@/themes';
 
 export interface AppTextProps extends TextProps {
@@ -17,9 +17,10 @@ export interface AppTextProps extends TextProps {
   'aria-live'?: 'polite' | 'assertive';
 }
 
-const TABULAR_STYLE = { fontVariant: ['tabular-nums' as const] };
-
 function getPlainText(children: ReactNode): string {
+  if (typeof children === 'string') {
+    return children;
+  }
   return Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
@@ -33,7 +34,7 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   // Android has no equivalent of lineBreakStrategyIOS. Selectable text must copy unchanged.
   const needsWordJoiners =
     Platform.OS === 'android' && typeof children === 'string' && !textProps.selectable;
@@ -47,8 +48,8 @@ export function AppText({
       {...textProps}
       style={[
         getTextStyle(variant, getPlainText(children)),
-        { color: colors[color] },
-        isTabular && TABULAR_STYLE,
+        colorStyles[color],
+        isTabular && styles.tabular,
         style,
       ]}
     >
@@ -56,3 +57,9 @@ export function AppText({
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

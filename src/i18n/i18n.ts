@@ -24,6 +24,9 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: false,
   defaultNS: 'common',
+  // When these are absent, i18next tests each key for being a sentence on every lookup.
+  keySeparator: '.',
+  nsSeparator: ':',
   initAsync: false,
   interpolation: { escapeValue: false },
 });

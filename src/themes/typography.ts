@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 type Typeface = 'serif' | 'sans' | 'sansStrong';
 
@@ -47,10 +47,23 @@ function detectScript(text: string): Script {
   return /[\u3131-\u318e\uac00-\ud7a3]/.test(text) ? 'hangul' : 'latin';
 }
 
+function createScriptStyles(script: Script): Record<string, TextStyle> {
+  const entries = Object.entries(TEXT_VARIANTS).map(([variant, { typeface, ...metrics }]) => [
+    variant,
+    { ...metrics, ...FONTS[script][typeface] },
+  ]);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+const TEXT_STYLES = {
+  hangul: createScriptStyles('hangul'),
+  latin: createScriptStyles('latin'),
+  kanaOrHan: createScriptStyles('kanaOrHan'),
+};
+
 /** React Native has no font stacks, so the font is chosen by the script of `text`. */
 export function getTextStyle(variant: TextVariant, text: string): TextStyle {
-  const { typeface, fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  return { fontSize, lineHeight, ...FONTS[detectScript(text)][typeface] };
+  return TEXT_STYLES[detectScript(text)][variant];
 }
 
 /** Inserts U+2060 WORD JOINER between Hangul syllables, so that lines break only at spaces. */
