@@ -1,10 +1,4 @@
-/* A phone breaks Korean lines between words and draws no scrollbar or focus ring on inputs. */
-:lang(ko),
-[style*='GowunBatang'],
-[style*='Pretendard'] {
-  word-break: keep-all;
-}
-
+/* A phone draws no scrollbar, and no focus ring on inputs. */
 * {
   scrollbar-width: none;
 }
@@ -22,5 +16,6 @@ textarea {
 /* A phone keeps a covered screen's layout. Without it, the map's sheet loses its position. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  pointer-events: none;
 }
