@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/Deferred';
 import { StateView } from '@/components/StateView';
 import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
@@ -17,9 +18,9 @@ import { Hero } from './components/Hero';
 import { LowerSections } from './components/LowerSections';
 import { StatusCard } from './components/StatusCard';
 import { TitleBlock } from './components/TitleBlock';
+import { useDateSelection } from './hooks/useDateSelection';
 import { useDetailScroll } from './hooks/useDetailScroll';
 import { useDirections } from './hooks/useDirections';
-import { useLibraryDetail } from './hooks/useLibraryDetail';
 import { useLibraryText } from './hooks/useLibraryText';
 
 interface LibraryDetailProps {
@@ -33,9 +34,11 @@ interface LibraryDetailProps {
 
 type LibraryPageProps = Omit<LibraryDetailProps, 'libraryId'> & { library: Library };
 
+/** The first frame has the name and today's status. The rest mounts while the screen slides in. */
 function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPageProps): ReactElement {
   const styles = useStyles();
-  const detail = useLibraryDetail(library, date);
+  const dateSelection = useDateSelection(date);
+  const { selectedDate } = dateSelection;
   const directions = useDirections();
   const insets = useSafeAreaInsets();
   const bottomClearance = useFloatingBarClearance();
@@ -43,7 +46,7 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
   const sideInsets = { paddingLeft: isPushed ? insets.left : 0, paddingRight: insets.right };
 
   // Choosing a date adds its hours below the strip, where the action bar may cover them.
-  const hasChosenDate = detail.selectedDate !== null && detail.selectedDate !== date;
+  const hasChosenDate = selectedDate !== null && selectedDate !== date;
   const revealStatusCard = useEffectEvent(scroll.revealStatusCard);
   useEffect(() => {
     if (hasChosenDate) {
@@ -66,32 +69,43 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
         scrollEventThrottle={16}
         onScroll={scroll.handleScroll}
       >
-        <Hero library={library} height={scroll.heroHeight} scrollOffset={scrollOffset} />
+        <View style={[styles.hero, { height: scroll.heroHeight }]}>
+          <Deferred>
+            <Hero library={library} height={scroll.heroHeight} scrollOffset={scrollOffset} />
+          </Deferred>
+        </View>
         <View style={[styles.sheet, sideInsets, { paddingBottom: bottomClearance + spacing.lg }]}>
           <View style={styles.column}>
             <TitleBlock library={library} />
             <View onLayout={scroll.handleStatusCardLayout}>
               <StatusCard
                 library={library}
-                detail={detail}
+                dateSelection={dateSelection}
                 onShowActivities={scroll.scrollToPrograms}
               />
             </View>
-            <LowerSections
-              library={library}
-              detail={detail}
-              onProgramsLayout={scroll.handleProgramsLayout}
-              onRequestDirections={directions.requestDirections}
-            />
+            {/* Deferred twice, so that the rest of the first screenful comes before it. */}
+            <Deferred>
+              <Deferred>
+                <LowerSections
+                  library={library}
+                  dateSelection={dateSelection}
+                  onProgramsLayout={scroll.handleProgramsLayout}
+                  onRequestDirections={directions.requestDirections}
+                />
+              </Deferred>
+            </Deferred>
           </View>
         </View>
       </Animated.ScrollView>
-      <ActionBar
-        library={library}
-        date={detail.selectedDate ?? undefined}
-        onRequestDirections={directions.requestDirections}
-      />
-      <DirectionsSheet directions={directions} />
+      <Deferred>
+        <ActionBar
+          library={library}
+          date={selectedDate ?? undefined}
+          onRequestDirections={directions.requestDirections}
+        />
+        <DirectionsSheet directions={directions} />
+      </Deferred>
     </View>
   );
 }
@@ -116,6 +130,7 @@ export function LibraryDetail({ libraryId, ...pageProps }: LibraryDetailProps): 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background, flex: 1 },
+  hero: { backgroundColor: colors.surfaceMuted },
   sheet: {
     alignItems: 'center',
     backgroundColor: colors.background,

@@ -1,13 +1,5 @@
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { addDays, type IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
@@ -48,11 +40,6 @@ export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): 
   const scrollRef = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(0);
   const cellWidth = getCellWidth(stripWidth);
-  // Dates beyond the window's edge mount in a background render, unless one may be preselected.
-  const visibleCount = Math.ceil(
-    (useWindowDimensions().width - 2 * spacing.screen) / MIN_TOUCH_TARGET,
-  );
-  const mountedCount = useDeferredValue(DAY_COUNT, selectedDate ? DAY_COUNT : visibleCount);
 
   const days = useMemo(
     () =>
@@ -81,7 +68,7 @@ export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): 
       contentContainerStyle={[styles.content, { width: DAY_COUNT * cellWidth + 2 * PADDING }]}
       onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
     >
-      {days.slice(0, mountedCount).map((day) => (
+      {days.map((day) => (
         <DateCell
           key={day.date}
           day={day}
@@ -91,7 +78,6 @@ export function DateStrip({ library, selectedDate, onSelect }: DateStripProps): 
           onSelect={onSelect}
         />
       ))}
-      {mountedCount < DAY_COUNT && <View style={{ flex: DAY_COUNT - mountedCount }} />}
     </ScrollView>
   );
 }

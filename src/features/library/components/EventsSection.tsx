@@ -9,8 +9,9 @@ import { Sheet } from '@/components/Sheet';
 import { EVENT_KINDS, type EventKind, type NearbyEvent } from '@/domain/nearbyEvent';
 import { spacing } from '@/themes';
 
+import type { Activities } from '../hooks/useActivities';
+import type { DateSelection } from '../hooks/useDateSelection';
 import type { Directions } from '../hooks/useDirections';
-import type { LibraryDetailState } from '../hooks/useLibraryDetail';
 import { useLibraryText } from '../hooks/useLibraryText';
 import { useSheetItem } from '../hooks/useSheetItem';
 import { DateFilterChip } from './DateFilterChip';
@@ -24,9 +25,15 @@ const PREVIEW_COUNT = 5;
 
 type EventFilter = EventKind | 'all';
 
-function EventsPlaceholder({ detail }: { detail: LibraryDetailState }): ReactElement {
+interface EventsPlaceholderProps {
+  activities: Activities;
+  dateSelection: DateSelection;
+}
+
+function EventsPlaceholder({ activities, dateSelection }: EventsPlaceholderProps): ReactElement {
   const { t, formatDate } = useLibraryText();
-  const { events, eventsError, retryEvents, selectedDate, selectDate } = detail;
+  const { events, eventsError, retryEvents } = activities;
+  const { selectedDate, selectDate } = dateSelection;
 
   if (!events) {
     return eventsError ? (
@@ -50,17 +57,21 @@ function EventsPlaceholder({ detail }: { detail: LibraryDetailState }): ReactEle
   );
 }
 
-interface EventsSectionProps {
-  detail: LibraryDetailState;
+interface EventsSectionProps extends EventsPlaceholderProps {
   onRequestDirections: Directions['requestDirections'];
 }
 
-export function EventsSection({ detail, onRequestDirections }: EventsSectionProps): ReactElement {
+export function EventsSection({
+  activities,
+  dateSelection,
+  onRequestDirections,
+}: EventsSectionProps): ReactElement {
   const { t } = useLibraryText();
   const eventSheet = useSheetItem<NearbyEvent>();
   const [isListVisible, setIsListVisible] = useState(false);
   const [pickedFilter, setPickedFilter] = useState<EventFilter>('all');
-  const { events = [], selectedDate, selectDate } = detail;
+  const { events = [] } = activities;
+  const { selectedDate, selectDate } = dateSelection;
 
   // The filter is offered only when both kinds are present, so it never leads to an empty list.
   const hasBothKinds = EVENT_KINDS.every((kind) => events.some((event) => event.kind === kind));
@@ -84,7 +95,7 @@ export function EventsSection({ detail, onRequestDirections }: EventsSectionProp
   return (
     <Section testID="events" title={t('events.title')} note={t('events.radius')}>
       {events.length === 0 ? (
-        <EventsPlaceholder detail={detail} />
+        <EventsPlaceholder activities={activities} dateSelection={dateSelection} />
       ) : (
         <>
           {(selectedDate || hasBothKinds) && (

@@ -1,10 +1,11 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { Library } from '@/domain/library';
 
+import { useActivities } from '../hooks/useActivities';
+import type { DateSelection } from '../hooks/useDateSelection';
 import type { Directions } from '../hooks/useDirections';
-import type { LibraryDetailState } from '../hooks/useLibraryDetail';
 import { AccessSection } from './AccessSection';
 import { ClosingSection } from './ClosingSection';
 import { EventsSection } from './EventsSection';
@@ -14,31 +15,36 @@ import { ProgramsSection } from './ProgramsSection';
 
 interface LowerSectionsProps {
   library: Library;
-  detail: LibraryDetailState;
+  dateSelection: DateSelection;
   onProgramsLayout: (event: LayoutChangeEvent) => void;
   onRequestDirections: Directions['requestDirections'];
 }
 
-/** Everything below the status card. It mounts in a background render, after the first frame. */
+/** Everything below the status card. */
 export function LowerSections({
   library,
-  detail,
+  dateSelection,
   onProgramsLayout,
   onRequestDirections,
-}: LowerSectionsProps): ReactElement | null {
-  const isMounted = useDeferredValue(true, false);
-  if (!isMounted) {
-    return null;
-  }
+}: LowerSectionsProps): ReactElement {
+  const activities = useActivities(library, dateSelection.selectedDate);
   return (
     <>
       <HoursSection library={library} />
       <ClosingSection library={library} />
       <FacilitiesSection library={library} />
       <View onLayout={onProgramsLayout}>
-        <ProgramsSection library={library} detail={detail} />
+        <ProgramsSection
+          library={library}
+          programs={activities.programs}
+          dateSelection={dateSelection}
+        />
       </View>
-      <EventsSection detail={detail} onRequestDirections={onRequestDirections} />
+      <EventsSection
+        activities={activities}
+        dateSelection={dateSelection}
+        onRequestDirections={onRequestDirections}
+      />
       <AccessSection library={library} />
     </>
   );

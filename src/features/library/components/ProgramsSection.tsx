@@ -5,7 +5,7 @@ import type { Library, Program } from '@/domain/library';
 import { isWebUrl } from '@/domain/webUrl';
 import { useOpenWebUrl } from '@/hooks/useOpenWebUrl';
 
-import type { LibraryDetailState } from '../hooks/useLibraryDetail';
+import type { DateSelection } from '../hooks/useDateSelection';
 import { useLibraryText } from '../hooks/useLibraryText';
 import { useSheetItem } from '../hooks/useSheetItem';
 import { DateFilterChip } from './DateFilterChip';
@@ -18,15 +18,20 @@ const PREVIEW_COUNT = 4;
 
 interface ProgramsSectionProps {
   library: Library;
-  detail: LibraryDetailState;
+  programs: Program[];
+  dateSelection: DateSelection;
 }
 
-export function ProgramsSection({ library, detail }: ProgramsSectionProps): ReactElement {
+export function ProgramsSection({
+  library,
+  programs,
+  dateSelection,
+}: ProgramsSectionProps): ReactElement {
   const { t, formatDate } = useLibraryText();
   const openWebUrl = useOpenWebUrl();
   const programSheet = useSheetItem<Program>();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { programs, selectedDate, selectDate } = detail;
+  const { selectedDate, selectDate } = dateSelection;
   const { websiteUrl } = library;
   const shownPrograms = isExpanded ? programs : programs.slice(0, PREVIEW_COUNT);
 

@@ -14,32 +14,26 @@ import { joinParts } from '@/i18n/formatters';
 import { useDataset } from '@/stores/datasetStore';
 import { createThemedStyles, radii, spacing } from '@/themes';
 
+import { useActivities } from '../hooks/useActivities';
 import { useLibraryText } from '../hooks/useLibraryText';
 import { LabelValueRow } from './LabelValueRow';
 
 interface SelectedDayProps {
   library: Library;
   date: IsoDate;
-  programCount: number;
-  eventCount: number;
   onShowActivities: () => void;
 }
 
-export function SelectedDay({
-  library,
-  date,
-  programCount,
-  eventCount,
-  onShowActivities,
-}: SelectedDayProps): ReactElement {
+export function SelectedDay({ library, date, onShowActivities }: SelectedDayProps): ReactElement {
   const styles = useStyles();
   const { t, explainDay, formatDate, formatDayHours } = useLibraryText();
   const day = getDaySchedule(library, useDataset().publicHolidays, date);
   const nextOpening = useNextOpening(library, day.state === 'closed' ? date : null);
   const explanation = joinParts(explainDay(day), nextOpening);
+  const { programs, events = [] } = useActivities(library, date);
   const activitySummary = joinParts(
-    programCount > 0 && t('dates.programCount', { count: programCount }),
-    eventCount > 0 && t('dates.eventCount', { count: eventCount }),
+    programs.length > 0 && t('dates.programCount', { count: programs.length }),
+    events.length > 0 && t('dates.eventCount', { count: events.length }),
   );
 
   return (

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { Separator } from '@/components/Separator';
 import type { Library } from '@/domain/library';
 import { spacing } from '@/themes';
 
-import type { LibraryDetailState } from '../hooks/useLibraryDetail';
+import type { DateSelection } from '../hooks/useDateSelection';
 import { DateStrip } from './DateStrip';
 import { HoursNotice } from './HoursNotice';
 import { SelectedDay } from './SelectedDay';
@@ -14,29 +15,29 @@ import { TodayStatus } from './TodayStatus';
 
 interface StatusCardProps {
   library: Library;
-  detail: LibraryDetailState;
+  dateSelection: DateSelection;
   onShowActivities: () => void;
 }
 
-export function StatusCard({ library, detail, onShowActivities }: StatusCardProps): ReactElement {
-  const { selectedDate, selectDate, programs, events } = detail;
+export function StatusCard({
+  library,
+  dateSelection,
+  onShowActivities,
+}: StatusCardProps): ReactElement {
+  const { selectedDate, selectDate } = dateSelection;
   return (
     <Card testID="status-card" style={styles.card}>
       <TodayStatus library={library} />
-      <View style={styles.strip}>
-        <DateStrip library={library} selectedDate={selectedDate} onSelect={selectDate} />
-      </View>
-      {selectedDate && (
-        <SelectedDay
-          library={library}
-          date={selectedDate}
-          programCount={programs.length}
-          eventCount={events?.length ?? 0}
-          onShowActivities={onShowActivities}
-        />
-      )}
-      <Separator />
-      <HoursNotice library={library} />
+      <Deferred>
+        <View style={styles.strip}>
+          <DateStrip library={library} selectedDate={selectedDate} onSelect={selectDate} />
+        </View>
+        {selectedDate && (
+          <SelectedDay library={library} date={selectedDate} onShowActivities={onShowActivities} />
+        )}
+        <Separator />
+        <HoursNotice library={library} />
+      </Deferred>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { filterByDate } from '@/domain/dateRange';
 import { type IsoDate, toEpochDay } from '@/domain/koreanTime';
@@ -8,10 +8,7 @@ import { useNearbyEvents } from '@/queries/useNearbyEvents';
 import { useToday } from '@/stores/clockStore';
 import { useDataset } from '@/stores/datasetStore';
 
-export interface LibraryDetailState {
-  /** Null until the user picks a date, and again once that date has passed. */
-  selectedDate: IsoDate | null;
-  selectDate: (date: IsoDate | null) => void;
+export interface Activities {
   /** Narrowed to `selectedDate`, earliest first. */
   programs: Program[];
   /** Narrowed to `selectedDate`, nearest first. Undefined while loading and after a failure. */
@@ -20,12 +17,11 @@ export interface LibraryDetailState {
   retryEvents: () => void;
 }
 
-export function useLibraryDetail(library: Library, initialDate?: IsoDate): LibraryDetailState {
+/** The library's programs and the events near it. */
+export function useActivities(library: Library, selectedDate: IsoDate | null): Activities {
   const today = useToday();
   const dataset = useDataset();
   const { data: allEvents, error: eventsError, refetch } = useNearbyEvents(library);
-  const [pickedDate, selectDate] = useState(initialDate ?? null);
-  const selectedDate = pickedDate && pickedDate >= today ? pickedDate : null;
 
   const programs = useMemo(() => {
     const libraryPrograms = dataset.programs.filter(({ libraryId }) => libraryId === library.id);
@@ -39,5 +35,5 @@ export function useLibraryDetail(library: Library, initialDate?: IsoDate): Libra
     [allEvents, today, selectedDate],
   );
 
-  return { selectedDate, selectDate, programs, events, eventsError, retryEvents: refetch };
+  return { programs, events, eventsError, retryEvents: refetch };
 }
