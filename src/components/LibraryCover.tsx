@@ -3,8 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Library } from '@/domain/library';
-import { radii } from '@/themes';
+import { createThemedStyles, radii } from '@/themes';
 
+import { Deferred } from './Deferred';
 import { KindIllustration } from './illustrations/KindIllustration';
 
 interface LibraryCoverProps {
@@ -17,25 +18,32 @@ export const LibraryCover = memo(function LibraryCover({
   library,
   size,
 }: LibraryCoverProps): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.cover, { width: size, height: size }]}>
-      <KindIllustration
-        kind={library.kindTags[0] ?? 'neighborhood'}
-        seed={library.id}
-        style={StyleSheet.absoluteFill}
-      />
-      {library.photos.length > 0 && (
-        <Image
-          source={library.photos[0]}
-          recyclingKey={library.id}
-          transition={200}
+      <Deferred>
+        <KindIllustration
+          kind={library.kindTags[0] ?? 'neighborhood'}
+          seed={library.id}
           style={StyleSheet.absoluteFill}
         />
-      )}
+        {library.photos.length > 0 && (
+          <Image
+            source={library.photos[0]}
+            recyclingKey={library.id}
+            transition={200}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Deferred>
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  cover: { borderRadius: radii.thumbnail, overflow: 'hidden' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  cover: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radii.thumbnail,
+    overflow: 'hidden',
+  },
+}));

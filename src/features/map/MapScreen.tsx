@@ -51,7 +51,7 @@ export function MapScreen(): ReactElement {
         <LibraryMap
           ref={mapRef}
           camera={viewport.camera}
-          libraries={nearby.matchingLibraries}
+          libraries={nearby.pinnedLibraries}
           padding={mapPadding}
           searchedName={screen.searchedName}
           selectedLibraryId={selectedLibraryId}

@@ -1,7 +1,7 @@
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import KidIcon from '@hugeicons/core-free-icons/KidIcon';
 import ParkingAreaSquareIcon from '@hugeicons/core-free-icons/ParkingAreaSquareIcon';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,39 @@ const FILTER_ICONS: Record<LibraryFilter, IconGlyph> = {
   parking: ParkingAreaSquareIcon,
 };
 
+interface FilterChipProps {
+  filter: LibraryFilter;
+  label: string;
+  isSelected: boolean;
+  onToggle: (filter: LibraryFilter) => void;
+}
+
+/** The chip changes at once, and the list and the pins follow. */
+const FilterChip = memo(function FilterChip({
+  filter,
+  label,
+  isSelected,
+  onToggle,
+}: FilterChipProps): ReactElement {
+  const [isShownSelected, setIsShownSelected] = useOptimistic(isSelected);
+
+  function toggleFilter(): void {
+    startTransition(() => {
+      setIsShownSelected(!isShownSelected);
+      onToggle(filter);
+    });
+  }
+
+  return (
+    <Chip
+      icon={FILTER_ICONS[filter]}
+      label={label}
+      isSelected={isShownSelected}
+      onPress={toggleFilter}
+    />
+  );
+});
+
 interface FilterChipsProps {
   filters: LibraryFilter[];
   onToggle: (filter: LibraryFilter) => void;
@@ -29,12 +62,12 @@ export const FilterChips = memo(function FilterChips({
   return (
     <View style={styles.row}>
       {LIBRARY_FILTERS.map((filter) => (
-        <Chip
+        <FilterChip
           key={filter}
-          icon={FILTER_ICONS[filter]}
+          filter={filter}
           label={t(`filters.${filter}`)}
           isSelected={filters.includes(filter)}
-          onPress={() => onToggle(filter)}
+          onToggle={onToggle}
         />
       ))}
     </View>

@@ -1,6 +1,6 @@
-import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { StateView } from '@/components/StateView';
 import type { SearchResult } from '@/domain/locationSearch';
@@ -32,43 +32,33 @@ export const SuggestionList = memo(function SuggestionList({
 }: SuggestionListProps): ReactElement {
   const { t } = useTranslation('map');
   const paddingBottom = useFloatingBarClearance();
-  const listRef = useRef<FlatList<SearchResult>>(null);
+  const listRef = useRef<ScrollView>(null);
   const results = useMemo(() => search(query), [query, search]);
   const stagedResults = useStagedItems(results, VISIBLE_ROW_COUNT, getIndexKey);
-  const renderItem = useCallback(
-    ({ item }: { item: SearchResult }) => <SuggestionRow result={item} onPress={onSelect} />,
-    [onSelect],
-  );
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
   return (
-    <FlatList
+    <ScrollView
       ref={listRef}
-      data={stagedResults}
-      // Rows are reused by position, which is cheaper than mounting them on each keystroke.
-      keyExtractor={getIndexKey}
-      renderItem={renderItem}
-      strictMode
-      initialNumToRender={VISIBLE_ROW_COUNT}
-      maxToRenderPerBatch={4}
-      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
-      ListEmptyComponent={
-        query.trim() ? (
-          <StateView
-            illustration="search"
-            title={t('search.noMatchTitle')}
-            message={t('search.noMatchMessage')}
-          />
-        ) : (
-          <SearchStart onSelect={onSelect} onChooseQuery={onChooseQuery} />
-        )
-      }
-    />
+    >
+      {stagedResults.map((result, index) => (
+        // Rows are reused by position, which is cheaper than mounting them on each keystroke.
+        <SuggestionRow key={index} result={result} onPress={onSelect} />
+      ))}
+      {!query.trim() && <SearchStart onSelect={onSelect} onChooseQuery={onChooseQuery} />}
+      {query.trim() !== '' && results.length === 0 && (
+        <StateView
+          illustration="search"
+          title={t('search.noMatchTitle')}
+          message={t('search.noMatchMessage')}
+        />
+      )}
+    </ScrollView>
   );
 });

@@ -5,7 +5,6 @@ import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
 import Train01Icon from '@hugeicons/core-free-icons/Train01Icon';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -17,6 +16,7 @@ import { Touchable } from '@/components/Touchable';
 import type { SearchResult } from '@/domain/locationSearch';
 import { RAIL_LINES } from '@/domain/railLines';
 import { joinParts } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLibrary } from '@/stores/datasetStore';
 import { spacing } from '@/themes';
@@ -42,8 +42,9 @@ export const SuggestionRow = memo(function SuggestionRow({
   onPress,
   onRemove,
 }: SuggestionRowProps): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
   const { language, localize, formatArea, formatKinds } = useFormatters();
+  // `useTranslation` would copy the i18next instance for each row.
+  const t = i18n.getFixedT(language, ['map', 'common']);
   const library = useLibrary(result.type === 'library' ? result.id : undefined);
   const name = localize(library?.nameI18n ?? result.name);
   const lines = result.lines.flatMap((line) => RAIL_LINES[line] ?? []);

@@ -1,8 +1,9 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { sortByDistance } from '@/domain/geo';
 import type { Library } from '@/domain/library';
 import { filterLibraries, type LibraryFilter } from '@/domain/libraryFilters';
+import { useTrailingValue } from '@/hooks/useTrailingValue';
 import { useToday } from '@/stores/clockStore';
 import { useDataset } from '@/stores/datasetStore';
 import { useOrigin } from '@/stores/originStore';
@@ -20,21 +21,25 @@ export interface NearbyLibraries {
   clearFilters: () => void;
   /** Every library that passes the filters. */
   matchingLibraries: Library[];
+  /** The same, one commit later, so that the pins do not delay the list. */
+  pinnedLibraries: Library[];
   nearestLibraries: NearbyLibrary[];
 }
 
-export function useNearbyLibraries(): NearbyLibraries {
+function useFilteredLibraries(filters: LibraryFilter[]): Library[] {
   const { libraries, publicHolidays } = useDataset();
   const today = useToday();
+  return useMemo(
+    () => filterLibraries(libraries, filters, { today, publicHolidays }),
+    [libraries, filters, today, publicHolidays],
+  );
+}
+
+export function useNearbyLibraries(): NearbyLibraries {
   const origin = useOrigin();
   const [filters, setFilters] = useState<LibraryFilter[]>([]);
-  // The chip changes at once, and the list and the pins follow.
-  const appliedFilters = useDeferredValue(filters);
-
-  const matchingLibraries = useMemo(
-    () => filterLibraries(libraries, appliedFilters, { today, publicHolidays }),
-    [libraries, appliedFilters, today, publicHolidays],
-  );
+  const matchingLibraries = useFilteredLibraries(filters);
+  const pinnedLibraries = useFilteredLibraries(useTrailingValue(filters));
   const nearestLibraries = useMemo(
     () => sortByDistance(matchingLibraries, origin).slice(0, NEAREST_COUNT),
     [matchingLibraries, origin],
@@ -48,5 +53,12 @@ export function useNearbyLibraries(): NearbyLibraries {
   );
   const clearFilters = useCallback(() => setFilters([]), []);
 
-  return { filters, toggleFilter, clearFilters, matchingLibraries, nearestLibraries };
+  return {
+    filters,
+    toggleFilter,
+    clearFilters,
+    matchingLibraries,
+    pinnedLibraries,
+    nearestLibraries,
+  };
 }

@@ -1,4 +1,6 @@
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+
+import { useTrailingValue } from '@/hooks/useTrailingValue';
 
 /**
  * Applies a change of `items` to the first `visibleCount` rows at once, and to the other rows in a
@@ -9,9 +11,7 @@ export function useStagedItems<Item>(
   visibleCount: number,
   getKey: (item: Item, index: number) => string,
 ): Item[] {
-  const [settledItems, setSettledItems] = useState(items);
-  // useDeferredValue would not lag here, because `items` already changes in a deferred render.
-  useEffect(() => startTransition(() => setSettledItems(items)), [items]);
+  const settledItems = useTrailingValue(items);
 
   return useMemo(() => {
     if (settledItems === items) return items;
