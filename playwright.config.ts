@@ -16,7 +16,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting rounds glyph widths, so text would wrap differently than on a phone.
+      args: ['--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts' },
