@@ -173,5 +173,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   rowText: { flex: 1, gap: 2 },
   skeletonText: { gap: spacing.sm },
-  state: { flexGrow: 1 },
+  state: { flexGrow: 1, paddingHorizontal: 0 },
 }));

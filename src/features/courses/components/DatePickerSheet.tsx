@@ -27,20 +27,18 @@ import {
 const MAX_MONTH_OFFSET = 12;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
-interface CalendarProps {
-  stops: readonly Stop[];
-  date?: IsoDate;
-  onSelect: (date: IsoDate | undefined) => void;
+interface DayCellProps {
+  day: IsoDate;
+  isSelected: boolean;
+  isClosed: boolean;
+  onPress: () => void;
 }
 
-function DayCell({ day, stops, date, onSelect }: CalendarProps & { day: IsoDate }): ReactElement {
+function DayCell({ day, isSelected, isClosed, onPress }: DayCellProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('courses');
   const { formatDate } = useFormatters();
   const today = useToday();
-  const dataset = useDataset();
-  const isSelected = day === date;
-  const isClosed = day >= today && findClosedLibraries(stops, day, dataset).length > 0;
   const unselectedColor = isClosed ? 'statusClosed' : 'text';
   return (
     <Touchable
@@ -49,7 +47,7 @@ function DayCell({ day, stops, date, onSelect }: CalendarProps & { day: IsoDate 
       disabled={day < today}
       hasHaptic
       style={[styles.cell, day === today && styles.today, isSelected && styles.selected]}
-      onPress={() => onSelect(day)}
+      onPress={onPress}
     >
       <AppText
         variant={day < today ? 'body' : 'bodyStrong'}
@@ -64,13 +62,40 @@ function DayCell({ day, stops, date, onSelect }: CalendarProps & { day: IsoDate 
   );
 }
 
-function Calendar(props: CalendarProps): ReactElement {
-  const { date, onSelect } = props;
+/** `closedDay` must be a real closing day, because the legend also reads as a statement about it. */
+function Legend({ closedDay }: { closedDay: IsoDate }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('courses');
+  return (
+    <View aria-hidden testID="calendar-legend" style={[styles.row, styles.legend]}>
+      <AppText variant="captionStrong" color="statusClosed" style={styles.closed}>
+        {getDateParts(closedDay).day}
+      </AppText>
+      <AppText variant="caption" color="textMuted" style={styles.fill}>
+        {t('datePicker.closed')}
+      </AppText>
+    </View>
+  );
+}
+
+interface CalendarProps {
+  stops: readonly Stop[];
+  date?: IsoDate;
+  onSelect: (date: IsoDate | undefined) => void;
+}
+
+function Calendar({ stops, date, onSelect }: CalendarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('courses');
   const { formatYearMonth, formatShortWeekday } = useFormatters();
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(date && date > today ? date : today));
+  const dataset = useDataset();
+  const weeks = getMonthWeeks(month);
+  const closedDays = weeks
+    .flat()
+    .filter((day) => day !== null)
+    .filter((day) => day >= today && findClosedLibraries(stops, day, dataset).length > 0);
   return (
     <View>
       <View style={styles.row}>
@@ -103,11 +128,17 @@ function Calendar(props: CalendarProps): ReactElement {
           </AppText>
         ))}
       </View>
-      {getMonthWeeks(month).map((week, weekIndex) => (
+      {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.row}>
           {week.map((day, weekday) =>
             day ? (
-              <DayCell key={day} day={day} {...props} />
+              <DayCell
+                key={day}
+                day={day}
+                isSelected={day === date}
+                isClosed={closedDays.includes(day)}
+                onPress={() => onSelect(day)}
+              />
             ) : (
               <View key={weekday} style={styles.cell} />
             ),
@@ -115,12 +146,7 @@ function Calendar(props: CalendarProps): ReactElement {
         </View>
       ))}
       <View style={[styles.row, styles.footer]}>
-        <AppText aria-hidden variant="captionStrong" color="statusClosed" style={styles.closed}>
-          {getDateParts(today).day}
-        </AppText>
-        <AppText aria-hidden variant="caption" color="textMuted" style={styles.fill}>
-          {t('datePicker.closed')}
-        </AppText>
+        {closedDays.length > 0 && <Legend closedDay={closedDays[0]} />}
         {date && (
           <Button
             variant="plain"
@@ -163,5 +189,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   today: { borderColor: colors.textMuted },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   closed: { textDecorationLine: 'line-through' },
-  footer: { gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
+  legend: { flex: 1, gap: spacing.sm },
+  footer: { gap: spacing.sm, justifyContent: 'flex-end', minHeight: MIN_TOUCH_TARGET },
 }));

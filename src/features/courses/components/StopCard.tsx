@@ -25,11 +25,18 @@ function HoursOnDate({ library, date }: { library: Library; date: IsoDate }): Re
   const schedule = getDaySchedule(library, useDataset().publicHolidays, date);
   const nextOpening = useNextOpening(library, schedule.state === 'closed' ? date : null);
   return (
-    <AppText variant="captionStrong" color={STATUS_COLORS[schedule.state]}>
-      {schedule.state === 'open'
-        ? t('stop.open', { hours: formatHours(schedule.hours) })
-        : joinParts(t(`stop.${schedule.state}`), nextOpening)}
-    </AppText>
+    <View>
+      <AppText variant="captionStrong" color={STATUS_COLORS[schedule.state]}>
+        {schedule.state === 'open'
+          ? t('stop.open', { hours: formatHours(schedule.hours) })
+          : t(`stop.${schedule.state}`)}
+      </AppText>
+      {nextOpening !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {nextOpening}
+        </AppText>
+      )}
+    </View>
   );
 }
 

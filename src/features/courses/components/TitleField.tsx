@@ -99,6 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sizer: { opacity: 0 },
   input: { color: colors.text, outlineWidth: 0, textAlignVertical: 'top' },
   icon: { position: 'absolute', right: 0, top: 13 },
-  footer: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
+  footer: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
   error: { flex: 1 },
 }));
