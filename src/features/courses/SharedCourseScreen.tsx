@@ -7,29 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorKind } from '@/api/client';
 import { BackButton } from '@/components/BackButton';
 import { RequestErrorView } from '@/components/RequestErrorView';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useSharedCourse } from '@/queries/useSharedCourse';
-import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/themes';
+import { createThemedStyles, spacing } from '@/themes';
 
+import { CourseSkeleton } from './components/CourseSkeleton';
 import { SharedCourseView } from './components/SharedCourseView';
 import { useCourseActions } from './hooks/useCourseActions';
 import { useReturnToTabs } from './hooks/useReturnToTabs';
-
-function CourseSkeleton(): ReactElement {
-  const styles = useStyles();
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={220} radius={radii.sheet} />
-      <SkeletonBlock width="65%" height={28} />
-      <SkeletonBlock width="45%" height={14} />
-      <SkeletonBlock height={70} radius={radii.card} />
-      <SkeletonBlock height={70} radius={radii.card} />
-      <SkeletonBlock height={70} radius={radii.card} />
-    </Skeleton>
-  );
-}
 
 export function SharedCourseScreen({
   navigation,
@@ -50,10 +36,11 @@ export function SharedCourseScreen({
       <SharedCourseView
         content={content}
         onClose={navigation.goBack}
-        onSaveCopy={() =>
-          saveWithToast(copyId, content) &&
-          returnToTabs({ screen: 'Courses', params: { savedCourseId: copyId } })
-        }
+        onSaveCopy={() => {
+          if (saveWithToast(copyId, content)) {
+            returnToTabs({ screen: 'Courses', params: { savedCourseId: copyId } });
+          }
+        }}
       />
     );
   }
@@ -61,25 +48,26 @@ export function SharedCourseScreen({
     <View
       style={[styles.screen, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left }]}
     >
+      {!isError && <CourseSkeleton />}
       <BackButton isFloating style={styles.backButton} onPress={navigation.goBack} />
-      <ScrollView contentContainerStyle={styles.content}>
-        {!isError && <CourseSkeleton />}
-        {isExpired && (
-          <StateView
-            illustration="expired"
-            title={t('shared.expiredTitle')}
-            message={t('shared.expiredMessage')}
-            action={{
-              label: t('list.emptyAction'),
-              onPress: () => returnToTabs({ screen: 'Map' }),
-            }}
-            style={styles.state}
-          />
-        )}
-        {isError && !isExpired && (
-          <RequestErrorView error={error} style={styles.state} onRetry={refetch} />
-        )}
-      </ScrollView>
+      {isError && (
+        <ScrollView contentContainerStyle={styles.content}>
+          {isExpired ? (
+            <StateView
+              illustration="expired"
+              title={t('shared.expiredTitle')}
+              message={t('shared.expiredMessage')}
+              action={{
+                label: t('list.emptyAction'),
+                onPress: () => returnToTabs({ screen: 'Map' }),
+              }}
+              style={styles.state}
+            />
+          ) : (
+            <RequestErrorView error={error} style={styles.state} onRetry={refetch} />
+          )}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -87,7 +75,6 @@ export function SharedCourseScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background, flex: 1 },
   backButton: { alignSelf: 'flex-start', marginLeft: spacing.lg },
-  content: { alignSelf: 'center', flexGrow: 1, maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
-  skeleton: { gap: spacing.lg, padding: spacing.screen },
+  content: { flexGrow: 1 },
   state: { flexGrow: 1, paddingBottom: 80 },
 }));

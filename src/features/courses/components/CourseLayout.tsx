@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
@@ -7,12 +8,12 @@ import { FloatingBar } from '@/components/FloatingBar';
 import type { Stop } from '@/domain/course';
 import type { Leg } from '@/domain/courseLegs';
 import { useFloatingBarClearance } from '@/hooks/useLayout';
-import { createThemedStyles, spacing } from '@/themes';
+import { createThemedStyles, spacing, useTheme } from '@/themes';
 
+import { SIDE_BY_SIDE_MIN_WIDTH, SIDE_PANEL_WIDTH_STYLE } from './courseDimensions';
 import { CourseMap } from './CourseMap';
 import { MapWithSheet } from './MapWithSheet';
 
-const SIDE_BY_SIDE_MIN_WIDTH = 640;
 /** Aligns the cards with the floating bar at its widest. */
 const MAX_DETAILS_WIDTH = 560;
 
@@ -39,6 +40,7 @@ export function CourseLayout({
   children,
 }: CourseLayoutProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH && !isInPane;
   const clearance = useFloatingBarClearance();
@@ -59,6 +61,16 @@ export function CourseLayout({
       {children}
     </Animated.ScrollView>
   );
+  const actionBar = (
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: clearance }]}
+      />
+      <FloatingBar>{actions}</FloatingBar>
+    </>
+  );
 
   if (!isSideBySide) {
     return (
@@ -67,7 +79,7 @@ export function CourseLayout({
         <MapWithSheet stops={stops} legs={legs}>
           {details}
         </MapWithSheet>
-        <FloatingBar>{actions}</FloatingBar>
+        {actionBar}
       </View>
     );
   }
@@ -79,7 +91,7 @@ export function CourseLayout({
       </View>
       <View style={[styles.sidePanel, { paddingTop: top + spacing.xl, marginRight: right }]}>
         {details}
-        <FloatingBar>{actions}</FloatingBar>
+        {actionBar}
       </View>
     </View>
   );
@@ -104,11 +116,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
-  sidePanel: {
-    borderColor: colors.border,
-    borderLeftWidth: 1,
-    maxWidth: 460,
-    minWidth: 360,
-    width: '42%',
-  },
+  fade: { bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
+  sidePanel: { ...SIDE_PANEL_WIDTH_STYLE, borderColor: colors.border, borderLeftWidth: 1 },
 }));

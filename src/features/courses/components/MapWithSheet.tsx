@@ -17,10 +17,10 @@ import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useFloatingBarClearance } from '@/hooks/useLayout';
 import { createThemedStyles, DAMPED_SPRING, MIN_TOUCH_TARGET, radii, spacing } from '@/themes';
 
+import { DEFAULT_MAP_RATIO } from './courseDimensions';
 import { CourseMap } from './CourseMap';
 
 const [EXPANDED_INDEX, DEFAULT_INDEX, COLLAPSED_INDEX] = [0, 1, 2];
-const DEFAULT_MAP_RATIO = 0.34;
 /** Shows the title and the summary line above the action bar. */
 const COLLAPSED_CONTENT_HEIGHT = 116;
 /** A released sheet snaps to the point nearest to where its velocity takes it in this time. */
