@@ -23,7 +23,6 @@ export type RoutesByLegKey = Readonly<Record<string, WalkingRoute | undefined>>;
 
 export interface WalkTotal {
   minutes: number;
-  distanceMeters: number;
   isEstimated: boolean;
 }
 
@@ -95,7 +94,6 @@ export function attachLegs(stops: readonly Stop[], routes: RoutesByLegKey): Cour
 export function getWalkTotal(legs: readonly Leg[]): WalkTotal {
   return {
     minutes: legs.reduce((sum, leg) => sum + leg.minutes, 0),
-    distanceMeters: legs.reduce((sum, leg) => sum + leg.distanceMeters, 0),
     isEstimated: legs.some((leg) => leg.isEstimated),
   };
 }

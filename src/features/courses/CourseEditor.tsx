@@ -61,6 +61,18 @@ function DraftEditor({
   const requestClose = (): void => requestLeave(onClose);
   useBackAction(useIsFocused() && hasUnsavedChanges, requestClose);
 
+  function handleSave(): void {
+    if (saveWithToast(id, editor.content)) {
+      onSaved?.();
+    }
+  }
+
+  function handleDelete(): void {
+    if (savedCourse && deleteWithUndo(savedCourse)) {
+      onClose();
+    }
+  }
+
   const header = (
     <>
       {isInPane ? (
@@ -78,7 +90,7 @@ function DraftEditor({
           isFloating
           icon={Delete02Icon}
           label={t('deleteCourse')}
-          onPress={() => deleteWithUndo(savedCourse) && onClose()}
+          onPress={handleDelete}
         />
       )}
     </>
@@ -97,11 +109,7 @@ function DraftEditor({
         label={t('editor.share')}
         onPress={() => editor.openSheet('share')}
       />
-      <Button
-        {...actionProps}
-        label={t('editor.save')}
-        onPress={() => saveWithToast(id, editor.content) && onSaved?.()}
-      />
+      <Button {...actionProps} label={t('editor.save')} onPress={handleSave} />
     </>
   );
 

@@ -48,6 +48,19 @@ export function CourseRow({ course, isSelected, onPress, onDelete }: CourseRowPr
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
 
+  function handleSwipeOpen(): void {
+    if (!onDelete()) {
+      swipeableRef.current?.close();
+    }
+  }
+
+  function handlePress(): void {
+    // Releasing a swipe also ends a press on the card.
+    if (!isSwipingRef.current) {
+      onPress();
+    }
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
@@ -58,17 +71,19 @@ export function CourseRow({ course, isSelected, onPress, onDelete }: CourseRowPr
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableOpen={() => onDelete() || swipeableRef.current?.close()}
+      onSwipeableOpen={handleSwipeOpen}
     >
       <Touchable
         testID="course-row"
         aria-selected={isSelected}
         accessibilityActions={[{ name: 'delete', label: t('deleteCourse') }]}
         style={[styles.card, isSelected && styles.selectedCard]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete()
-        }
-        onPress={() => isSwipingRef.current || onPress()}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') {
+            onDelete();
+          }
+        }}
+        onPress={handlePress}
       >
         <CourseCover course={course} size={84} />
         <View style={styles.text}>
