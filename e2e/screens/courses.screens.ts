@@ -47,6 +47,15 @@ function openList({ page, language, fakeServer }: StateContext) {
   return launchCourseList(page, courses, { time: TIME, apiUrl: fakeServer.url });
 }
 
+async function openAddToCourse(context: StateContext) {
+  const { page, t } = context;
+  await openList(context);
+  await page.getByTestId('course-row').first().click();
+  await openSheet(page.getByTestId('course-stop').first());
+  await getButton(page, t('courses:stop.viewLibrary')).click();
+  await openSheet(getButton(page, t('courses:addToCourse.title')));
+}
+
 async function openAddStop(context: StateContext) {
   await openEditor(context, SATURDAY, 1);
   await openSheet(getButton(context.page, context.t('courses:editor.addStop')));
@@ -66,13 +75,12 @@ captureState('courses-deleted', async (context) => {
   await getButton(context.page, context.t('courses:deleteCourse')).click();
 });
 
-captureState('course-add-library', async (context) => {
-  const { page, t } = context;
-  await openList(context);
-  await page.getByTestId('course-row').first().click();
-  await openSheet(page.getByTestId('course-stop').first());
-  await getButton(page, t('courses:stop.viewLibrary')).click();
-  await openSheet(getButton(page, t('courses:addToCourse.title')));
+captureState('course-add-library', openAddToCourse);
+
+captureState('course-editor-new', async (context) => {
+  await openAddToCourse(context);
+  await getButton(context.page, context.t('courses:addToCourse.newCourse')).click();
+  await expect(context.page.getByRole('dialog')).toBeHidden();
 });
 
 captureState('course-editor', (context) => openEditor(context));
