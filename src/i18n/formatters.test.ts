@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/library';
 
-import { createFormatters } from './formatters';
+import { createFormatters, preventLineBreaks } from './formatters';
 import { i18n } from './i18n';
 
 function getFormatters(language: Language = 'en') {
@@ -35,15 +35,23 @@ test.each([
 });
 
 test.each([
-  ['2027-01-12', 'Opens tomorrow 09:00'],
-  ['2027-01-17', 'Opens Sun 09:00'],
-  ['2027-01-18', 'Opens Jan 18 09:00'],
+  ['2027-01-12', 'Opens tomorrow\u00a009:00'],
+  ['2027-01-17', 'Opens Sun\u00a009:00'],
+  ['2027-01-18', 'Opens Jan\u00a018\u00a009:00'],
 ])('says when a library that is closed on Monday opens on %s', (nextOpenDate, detail) => {
   const status = { state: 'closedToday', nextOpenDate, opensAt: '09:00' } as const;
   expect(getFormatters().formatStatus(status, '2027-01-11')).toEqual({
     headline: 'Closed today',
     detail,
   });
+});
+
+test.each([
+  ['Feb 28, 2027', 'Feb\u00a028,\u00a02027'],
+  ['2027년 2월 28일', '2027년\u00a02월\u00a028일'],
+  ['2月28日', '2\u2060月\u206028\u2060日'],
+])('leaves no line break opportunity in %s', (date, expected) => {
+  expect(preventLineBreaks(date)).toBe(expected);
 });
 
 test('a name without a Japanese form appears in Korean', () => {

@@ -57,6 +57,14 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps a date or a time on one line, with no-break spaces and U+2060 WORD JOINER. */
+export function preventLineBreaks(text: string): string {
+  return text
+    .replace(/ (?=\d)/g, '\u00a0')
+    .replace(/[年月](?=\d)/g, '\u2060$&\u2060')
+    .replace(/(\d)日/g, '$1\u2060日');
+}
+
 export function createFormatters(t: TFunction, language: Language): Formatters {
   const localize = (text: LocalizedText): string => localizeText(text, language);
   const formatShortWeekday = (weekday: Weekday): string => t(`weekdaysShort.${weekday}`);
@@ -69,11 +77,12 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
   function formatNextOpening(date: IsoDate, time: string, today: IsoDate): string {
     const dayCount = toEpochDay(date) - toEpochDay(today);
     if (dayCount === 1) {
-      return t('status.opensTomorrow', { time });
+      return preventLineBreaks(t('status.opensTomorrow', { time }));
     }
     const { weekday } = getDateParts(date);
     const weekdayName = language === 'en' ? formatShortWeekday(weekday) : formatWeekday(weekday);
-    return t('status.opensOn', { day: dayCount < 7 ? weekdayName : formatMonthDay(date), time });
+    const day = dayCount < 7 ? weekdayName : formatMonthDay(date);
+    return preventLineBreaks(t('status.opensOn', { day, time }));
   }
 
   function formatStatus(status: OpenStatus, today: IsoDate): StatusText {

@@ -25,7 +25,7 @@ describe('programs', () => {
       ],
     });
 
-    expect(screen.getByText('No programs are listed here yet.')).toBeOnTheScreen();
+    expect(screen.getByText('No programs listed yet.')).toBeOnTheScreen();
   });
 
   it('marks only a running program as on now', async () => {

@@ -59,8 +59,8 @@ test.each<[ClosingPattern, string[]]>([
 
 test.each([
   ['2027-01-16', '2027-01-16', 'Sat, Jan 16'],
-  ['2027-01-16', '2027-02-28', 'Jan 16 – Feb 28'],
-  ['2027-12-01', '2028-02-28', 'Dec 1, 2027 – Feb 28, 2028'],
+  ['2027-01-16', '2027-02-28', 'Jan\u00a016 – Feb\u00a028'],
+  ['2027-12-01', '2028-02-28', 'Dec\u00a01,\u00a02027 – Feb\u00a028,\u00a02028'],
   ['2026-12-01', '2027-02-28', 'Until Feb 28'],
   ['2026-12-01', '2028-02-28', 'Until Feb 28, 2028'],
 ])('formats what remains of %s to %s as "%s"', (startDate, endDate, expectedText) => {

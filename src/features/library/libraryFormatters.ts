@@ -5,7 +5,7 @@ import type { ClosingPattern, ClosurePeriod } from '@/domain/hoursSummary';
 import type { IsoDate, Weekday } from '@/domain/koreanTime';
 import type { Program } from '@/domain/library';
 import type { DaySchedule } from '@/domain/schedule';
-import type { Formatters } from '@/i18n/formatters';
+import { type Formatters, preventLineBreaks } from '@/i18n/formatters';
 
 type NthKey = `nths.${-1 | 1 | 2 | 3 | 4 | 5}`;
 
@@ -112,7 +112,7 @@ export function createLibraryFormatters(
     if (startDate === endDate) {
       return formatDate(startDate);
     }
-    const [start, end] = formatDates([startDate, endDate], today);
+    const [start, end] = formatDates([startDate, endDate], today).map(preventLineBreaks);
     return t('period.range', { start, end });
   }
 

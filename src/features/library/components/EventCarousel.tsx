@@ -9,8 +9,8 @@ import { spacing } from '@/themes';
 import { POSTER_SIZE } from './EventPoster';
 import { EventRow } from './EventRow';
 
-const CARD_WIDTH = 292;
-const CARD_GAP = spacing.lg;
+const CARD_WIDTH = 284;
+const CARD_GAP = spacing.md;
 
 interface EventCarouselProps {
   events: NearbyEvent[];

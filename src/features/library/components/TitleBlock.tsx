@@ -11,7 +11,12 @@ import { spacing } from '@/themes';
 import { useLibraryText } from '../hooks/useLibraryText';
 
 /** A longer name takes the smaller size, so that it does not push the status off the screen. */
-const MAX_DISPLAY_NAME_LENGTH = 20;
+const MAX_DISPLAY_NAME_WIDTH = 20;
+
+/** In Latin letters. A Hangul, kana or Han character counts as two. */
+function estimateTextWidth(text: string): number {
+  return [...text].reduce((sum, character) => sum + (character < '\u1100' ? 1 : 2), 0);
+}
 
 export const TitleBlock = memo(function TitleBlock({
   library,
@@ -29,7 +34,7 @@ export const TitleBlock = memo(function TitleBlock({
       </AppText>
       <AppText
         role="heading"
-        variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        variant={estimateTextWidth(name) > MAX_DISPLAY_NAME_WIDTH ? 'title' : 'display'}
         maxFontSizeMultiplier={1.5}
       >
         {name}
