@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     paddingHorizontal: spacing.lg,
   },
   message: { flexShrink: 1, paddingVertical: spacing.md },
-  action: { justifyContent: 'center' },
+  action: { alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -1,14 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FloatingBar } from '@/components/FloatingBar';
+import { FloatingActions } from '@/components/FloatingActions';
 import type { Stop } from '@/domain/course';
 import type { Leg } from '@/domain/courseLegs';
 import { useFloatingBarClearance } from '@/hooks/useLayout';
-import { createThemedStyles, spacing, useTheme } from '@/themes';
+import { createThemedStyles, spacing } from '@/themes';
 
 import { SIDE_BY_SIDE_MIN_WIDTH, SIDE_PANEL_WIDTH_STYLE } from './courseDimensions';
 import { CourseMap } from './CourseMap';
@@ -40,7 +39,6 @@ export function CourseLayout({
   children,
 }: CourseLayoutProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH && !isInPane;
   const clearance = useFloatingBarClearance();
@@ -61,16 +59,7 @@ export function CourseLayout({
       {children}
     </Animated.ScrollView>
   );
-  const actionBar = (
-    <>
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.6]}
-        style={[styles.fade, { height: clearance }]}
-      />
-      <FloatingBar>{actions}</FloatingBar>
-    </>
-  );
+  const actionBar = <FloatingActions>{actions}</FloatingActions>;
 
   if (!isSideBySide) {
     return (
@@ -116,6 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
-  fade: { bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
   sidePanel: { ...SIDE_PANEL_WIDTH_STYLE, borderColor: colors.border, borderLeftWidth: 1 },
 }));

@@ -1,16 +1,14 @@
 import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
 import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { FloatingBar } from '@/components/FloatingBar';
+import { FloatingActions } from '@/components/FloatingActions';
 import type { IsoDate } from '@/domain/koreanTime';
 import type { Library } from '@/domain/library';
 import { AddToCourseSheet } from '@/features/courses/AddToCourseSheet';
-import { useFloatingBarClearance } from '@/hooks/useLayout';
-import { spacing, useTheme } from '@/themes';
+import { spacing } from '@/themes';
 
 import type { Directions } from '../hooks/useDirections';
 import { useLibraryText } from '../hooks/useLibraryText';
@@ -27,20 +25,13 @@ interface ActionBarProps {
 
 export function ActionBar({ library, date, onRequestDirections }: ActionBarProps): ReactElement {
   const { t, localize } = useLibraryText();
-  const { colors } = useTheme();
-  const clearance = useFloatingBarClearance();
   // Undefined until the sheet first opens, so that opening the detail does not mount it.
   const [isCourseSheetVisible, setIsCourseSheetVisible] = useState<boolean>();
   const { nameI18n, lat, lng } = library;
 
   return (
     <>
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.6]}
-        style={[styles.fade, { height: clearance }]}
-      />
-      <FloatingBar>
+      <FloatingActions>
         <Button
           variant="secondary"
           icon={PlusSignIcon}
@@ -62,7 +53,7 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
             })
           }
         />
-      </FloatingBar>
+      </FloatingActions>
       {isCourseSheetVisible !== undefined && (
         <AddToCourseSheet
           library={library}
@@ -76,6 +67,5 @@ export function ActionBar({ library, date, onRequestDirections }: ActionBarProps
 }
 
 const styles = StyleSheet.create({
-  fade: { bottom: 0, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
   button: { flexGrow: 1, flexShrink: 1, minWidth: '47%', paddingHorizontal: spacing.sm },
 });
