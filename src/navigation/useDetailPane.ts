@@ -51,7 +51,8 @@ export function useDetailPane<Name extends Exclude<keyof RootParamList, 'Tabs'>>
       rootNavigation?.goBack();
     }
   });
-  useEffect(() => moveDetail(), [isWide]);
+  // The device can unfold before a pushed detail's selection has been committed.
+  useEffect(() => moveDetail(), [isWide, selection]);
 
   // On a narrow screen, the tab regains focus when the user leaves the detail.
   const handleFocus = useEffectEvent(() => {
