@@ -1,6 +1,7 @@
 import type { Fault } from '../../dev/fakeServer/fakeServer';
 import { createSampleRanking } from '../../dev/fakeServer/sampleRanking';
 import type { BookRanking } from '../../src/domain/books';
+import type { Region } from '../../src/domain/library';
 import { expect, launchApp } from '../support/app';
 import { captureState, type StateContext } from '../support/captureState';
 
@@ -8,6 +9,7 @@ interface BooksOptions {
   /** Served by the fake server. Without it or a fault, the real server answers. */
   ranking?: BookRanking;
   fault?: Fault;
+  region?: Region;
 }
 
 function createCoverUrl(width: number, height: number, color: string) {
@@ -21,7 +23,7 @@ async function openBooks({ page, fakeServer, t }: StateContext, options: BooksOp
   await launchApp(page, {
     apiUrl: options.ranking || options.fault ? fakeServer.url : undefined,
     time: '2027-01-12 12:00',
-    storedStates: { bookFilter: { region: 'seoul', ageGroup: 'child' } },
+    storedStates: { bookFilter: { region: options.region ?? 'seoul', ageGroup: 'child' } },
   });
   await page.getByRole('tab', { name: t('common:tabs.books') }).click();
 }
@@ -41,7 +43,8 @@ captureState('books-ranking', (context) => openRanking(context));
 
 captureState('books-ranking-long-text', async (context) => {
   await openRanking(context, { ...createSampleRanking(), source: 'data4library' });
-  await context.page.getByText(context.t('books:credits.data4library')).scrollIntoViewIfNeeded();
+  await context.page.getByTestId('ranked-book').first().hover();
+  await context.page.mouse.wheel(0, 2000);
 });
 
 captureState('books-ranking-cover-images', (context) =>
@@ -67,7 +70,7 @@ captureState('books-region-sheet', async (context) => {
 captureState('books-loading', (context) => openBooks(context, { fault: 'slow' }));
 
 captureState('books-no-ranking', async (context) => {
-  await openBooks(context, { ranking: { books: [] } });
+  await openBooks(context, { ranking: { books: [] }, region: 'gyeongnam' });
   await expect(context.page.getByText(context.t('books:noRanking.title'))).toBeVisible();
 });
 

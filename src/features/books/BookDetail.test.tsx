@@ -49,6 +49,12 @@ it('lists only the holders, nearest first', async () => {
   expect(getHolderNames()).toEqual(['Near Library', 'Far Library']);
 });
 
+it('does not mention an order for a single holder', async () => {
+  await renderBook({ holdingLibraryIds: ['near'] });
+
+  expect(screen.getByText('1 library')).toBeOnTheScreen();
+});
+
 it('sorts the holders again when the origin moves', async () => {
   await renderBook();
 

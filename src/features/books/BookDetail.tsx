@@ -68,7 +68,11 @@ export function BookDetail({
             {hasHolders && (
               <SectionTitle
                 title={t('detail.holders')}
-                note={t('detail.nearestFirst', { count: holders.length })}
+                note={
+                  holders.length === 1
+                    ? t('detail.singleHolder')
+                    : t('detail.nearestFirst', { count: holders.length })
+                }
                 style={styles.sectionTitle}
               />
             )}

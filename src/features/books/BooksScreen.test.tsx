@@ -90,8 +90,8 @@ describe('ranking', () => {
     ).toEqual([
       'No. 1 · Moon · Vol. 1 · Kim · At 2 libraries',
       'No. 1 · Moon · Vol. 2 · Kim · At 1 library',
-      'No. 3 · Tide · No copies found',
-      'No. 4 · Reef · Lee · Not checked yet',
+      'No. 3 · Tide · None found',
+      'No. 4 · Reef · Lee · Not checked',
     ]);
   });
 
@@ -147,6 +147,12 @@ describe('states', () => {
     await pressControl('button', 'Choose another region');
 
     expect(screen.getAllByRole('radio', { name: 'Busan' })).toHaveLength(1);
+  });
+
+  it('does not ask to pick a book when there is none', async () => {
+    await openBooks({ books: [] }, { window: TABLET });
+
+    expect(screen.queryByText('Pick a book')).toBeNull();
   });
 
   it('loads the ranking on retry after a connection failure', async () => {

@@ -13,6 +13,7 @@ export function BooksScreen(): ReactElement {
   const { t } = useTranslation('books');
   const screen = useBooksScreen();
   const { selection, libraryId } = screen;
+  const hasBooks = Boolean(screen.rankingQuery.data?.books.length);
 
   function renderDetail(): ReactNode {
     if (!selection) {
@@ -35,7 +36,7 @@ export function BooksScreen(): ReactElement {
       detail={renderDetail()}
       emptyDetail={{
         illustration: 'books',
-        title: t('emptyDetail.title'),
+        title: hasBooks ? t('emptyDetail.title') : undefined,
         message: t('emptyDetail.message'),
       }}
     >

@@ -36,7 +36,7 @@ export function BookHero({ book, region, ageGroup, source }: BookSelection): Rea
         {book.title}
       </AppText>
       {edition !== '' && (
-        <AppText color="textMuted" style={styles.text}>
+        <AppText color="textMuted" style={[styles.text, styles.paragraph]}>
           {edition}
         </AppText>
       )}

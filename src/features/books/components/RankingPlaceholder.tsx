@@ -32,7 +32,7 @@ export function RankingPlaceholder({
   }
   return (
     <StateView
-      illustration="books"
+      illustration="search"
       title={t('noRanking.title')}
       message={t('noRanking.message', { region: t(`common:regions.${filter.region}`) })}
       action={{ label: t('region.change'), onPress: onChooseRegion }}

@@ -16,7 +16,7 @@ export interface BookFormatters {
   formatVolume: (book: PopularBook) => string | undefined;
   /** "Vol. 2 · A subtitle", or an empty string. */
   formatEdition: (book: PopularBook) => string;
-  /** "At 3 libraries", "Not checked yet" */
+  /** "At 3 libraries", "Not checked" */
   formatHoldings: (book: PopularBook) => string;
   /** The accessible name of a book in a ranking. */
   describeBook: (book: PopularBook) => string;
