@@ -121,7 +121,7 @@ describe('asking', () => {
     await askQuestion('a'.repeat(501));
 
     expect(screen.getByText('501/500')).toBeOnTheScreen();
-    expect(screen.getByText('Shorten your question to 500 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Shorten it to 500 characters.')).toBeOnTheScreen();
     expect(getBodies()).toEqual([]);
   });
 

@@ -13,6 +13,7 @@ import { useDataset } from '@/stores/datasetStore';
 import { spacing } from '@/themes';
 
 import { Composer } from './components/Composer';
+import { EdgeFades } from './components/EdgeFades';
 import { OfflineNotice } from './components/OfflineNotice';
 import { PromptChips } from './components/PromptChips';
 import { Thread } from './components/Thread';
@@ -61,6 +62,7 @@ export function AssistantScreen(): ReactElement {
               onOpenLibrary={openDetail}
             />
           )}
+          <EdgeFades />
         </View>
         <View
           testID="chat-footer"

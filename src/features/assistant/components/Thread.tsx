@@ -1,7 +1,6 @@
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import type { RootParamList } from '@/navigation/routes';
-import { spacing, useTheme } from '@/themes';
+import { spacing } from '@/themes';
 
 import type { Chat } from '../hooks/useChat';
 import type { ThreadRow } from '../threadRows';
@@ -27,7 +26,6 @@ interface ThreadProps {
 export function Thread({ chat, selectedLibraryId, onOpenLibrary }: ThreadProps): ReactElement {
   const { rows, anchorKey, isAnswering } = chat;
   const { t } = useTranslation('assistant');
-  const { background } = useTheme().colors;
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [initialIndex] = useState(() => rows.findLastIndex(({ type }) => type === 'question'));
@@ -80,33 +78,20 @@ export function Thread({ chat, selectedLibraryId, onOpenLibrary }: ThreadProps):
   }
 
   return (
-    <>
-      <FlashList
-        ref={listRef}
-        testID="chat-thread"
-        data={rows}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      />
-      <LinearGradient
-        colors={[background, `${background}00`]}
-        style={[styles.fade, styles.topFade]}
-      />
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        style={[styles.fade, styles.bottomFade]}
-      />
-    </>
+    <FlashList
+      ref={listRef}
+      testID="chat-thread"
+      data={rows}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.lg, paddingHorizontal: spacing.screen },
-  fade: { left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
-  topFade: { height: spacing.sm, top: 0 },
-  bottomFade: { bottom: 0, height: spacing.lg },
 });

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     justifyContent: 'center',
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.screen,
   },
   greeting: { padding: 0, paddingBottom: spacing.xs },
