@@ -79,7 +79,7 @@ test('the contact form opens the mail composer with the message', async () => {
   const compose = await sendContactMessage('Closed at five', 'sent');
   expect(compose).toHaveBeenCalledWith(
     expect.objectContaining({
-      subject: 'Wrong information',
+      subject: 'Correction',
       body: expect.stringMatching(/^Closed at five\n/),
     }),
   );

@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactElement {
       detail={
         selection && <SettingsPage key={selection.page} {...selection} onClose={closeDetail} />
       }
-      emptyDetail={{ illustration: 'library', message: t('emptyPane') }}
+      emptyDetail={{ illustration: 'library', title: t('about.title'), message: t('emptyPane') }}
     >
       <ScreenTitle title={t('title')} subtitle={t('subtitle')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>

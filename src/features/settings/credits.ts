@@ -6,6 +6,8 @@ export interface Credit {
   /** A dataset's or a project's own name, which is not translated. */
   name: string;
   publisher?: keyof CreditStrings['publishers'];
+  /** The repository that collected the data, where there is no publisher. */
+  repository?: string;
   license?: string;
   url: string;
 }
@@ -48,7 +50,8 @@ export const CREDIT_GROUPS: { id: keyof CreditStrings['groups']; credits: Credit
     credits: [
       { name: '문화행사 정보', publisher: 'seoul', url: SEOUL_DATA_URL },
       {
-        name: '서울 구립도서관 프로그램 (Jaybleee/seoulkidscafe)',
+        name: '서울 구립도서관 프로그램',
+        repository: 'Jaybleee/seoulkidscafe',
         url: 'https://github.com/Jaybleee/seoulkidscafe',
       },
       { name: '부산광역시 문화포털', publisher: 'busan', url: PUBLIC_DATA_URL },

@@ -19,12 +19,15 @@ export function CreditList(): ReactElement {
       <AppText color="textMuted">{t('intro')}</AppText>
       {CREDIT_GROUPS.map(({ id, credits }) => (
         <SettingsGroup key={id} title={t(`groups.${id}`)}>
-          {credits.map(({ name, publisher, license, url }) => (
+          {credits.map(({ name, publisher, repository, license, url }) => (
             <SettingsRow
               key={name}
               role="link"
               label={name}
-              caption={joinParts(publisher && t(`publishers.${publisher}`), license) || undefined}
+              caption={
+                joinParts(publisher && t(`publishers.${publisher}`), repository, license) ||
+                undefined
+              }
               trailingIcon={ArrowUpRight01Icon}
               onPress={() => openWebUrl(url)}
             />
