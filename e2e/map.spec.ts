@@ -200,3 +200,13 @@ test('the list is where it was after returning from a detail', async ({ page }) 
 
   await expect(getRows(page).nth(1)).toBeInViewport({ ratio: 1 });
 });
+
+test('keeps the filter chips on one row in the narrowest list pane', async ({ page }) => {
+  await page.setViewportSize({ width: 690, height: 830 });
+  await launchApp(page);
+
+  const firstChip = await page.getByRole('checkbox', { name: 'Open today' }).boundingBox();
+  const lastChip = await page.getByRole('checkbox', { name: 'Parking' }).boundingBox();
+
+  expect(lastChip!.y).toBe(firstChip!.y);
+});

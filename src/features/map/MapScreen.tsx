@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { TwoPane } from '@/components/TwoPane';
 import { LibraryDetail } from '@/features/library/LibraryDetail';
-import { spacing } from '@/themes';
 
 import { FilterChips } from './components/FilterChips';
 import { LibraryMap } from './components/LibraryMap';
@@ -109,10 +108,5 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   safeArea: { pointerEvents: 'box-none' },
-  controls: {
-    left: spacing.lg,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    right: spacing.lg,
-  },
+  controls: { left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
 });

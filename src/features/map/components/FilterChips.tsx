@@ -3,7 +3,7 @@ import KidIcon from '@hugeicons/core-free-icons/KidIcon';
 import ParkingAreaSquareIcon from '@hugeicons/core-free-icons/ParkingAreaSquareIcon';
 import { memo, type ReactElement, startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import type { IconGlyph } from '@/components/Icon';
@@ -54,13 +54,20 @@ interface FilterChipsProps {
   onToggle: (filter: LibraryFilter) => void;
 }
 
+/** Scrolls when the chips do not fit, because a second row would cover more of the map. */
 export const FilterChips = memo(function FilterChips({
   filters,
   onToggle,
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation('map');
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {LIBRARY_FILTERS.map((filter) => (
         <FilterChip
           key={filter}
@@ -70,10 +77,12 @@ export const FilterChips = memo(function FilterChips({
           onToggle={onToggle}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', pointerEvents: 'box-none' },
+  // No wider than the chips, so that the map beside them receives touches.
+  scroller: { alignSelf: 'flex-start', flexGrow: 0, maxWidth: '100%' },
+  row: { gap: 6, paddingHorizontal: spacing.lg },
 });

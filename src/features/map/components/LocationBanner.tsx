@@ -68,6 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     flexDirection: 'row',
     gap: 6,
+    marginHorizontal: spacing.lg,
     marginTop: 2,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
