@@ -19,7 +19,8 @@ async function launchInSeoul(page: Page) {
 
 async function chooseFirstSuggestion(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
-  await page.getByTestId('suggestion').first().click();
+  // The recent searches stay listed until the suggestions have rendered.
+  await page.getByTestId('suggestion').filter({ hasText: query }).first().click();
   await waitForMap(page);
 }
 
