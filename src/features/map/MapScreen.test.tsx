@@ -82,7 +82,9 @@ describe('the list', () => {
     await advanceMinutes(1);
 
     const changedProps = getTextProps().filter((props) => !propsBefore.includes(props));
-    expect(changedProps.map(({ children }) => children)).toEqual(['Closed · Opens tomorrow 09:00']);
+    expect(changedProps.map(({ children }) => children)).toEqual([
+      'Closed · Opens tomorrow\u00a009:00',
+    ]);
   });
 });
 
