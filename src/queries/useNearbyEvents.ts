@@ -4,9 +4,14 @@ import { fetchNearbyEvents } from '@/api/events';
 import type { Coordinate } from '@/domain/geo';
 import type { NearbyEvent } from '@/domain/nearbyEvent';
 
-export function useNearbyEvents({ lat, lng }: Coordinate): UseQueryResult<NearbyEvent[]> {
+/** With `shouldFetch` false, it only reads what another caller fetches. */
+export function useNearbyEvents(
+  { lat, lng }: Coordinate,
+  { shouldFetch = true } = {},
+): UseQueryResult<NearbyEvent[]> {
   return useQuery({
     queryKey: ['events', lat, lng],
     queryFn: () => fetchNearbyEvents({ lat, lng }),
+    enabled: shouldFetch,
   });
 }

@@ -145,6 +145,15 @@ describe('choosing a date', () => {
     expect(screen.queryByText('Evening concert')).toBeNull();
   });
 
+  it('does not repeat a failed request for events', async () => {
+    const reply = jest.fn().mockReturnValue({ status: 500 });
+    await renderLibraryDetail({ api: { 'GET /events': reply } });
+
+    await pressControl('radio', /Jan 15/);
+
+    expect(reply).toHaveBeenCalledTimes(1);
+  });
+
   it('counts what is on that day', async () => {
     await renderLibraryDetail({ ...activities, date: '2027-01-16' });
 

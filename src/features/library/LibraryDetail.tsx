@@ -34,7 +34,10 @@ interface LibraryDetailProps {
 
 type LibraryPageProps = Omit<LibraryDetailProps, 'libraryId'> & { library: Library };
 
-/** The first frame has the name and today's status. The rest mounts while the screen slides in. */
+/**
+ * When pushed, the first frame has the name and today's status, and the rest mounts while the screen
+ * slides in. A pane does not slide, so its first frame has the whole first screenful.
+ */
 function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPageProps): ReactElement {
   const styles = useStyles();
   const dateSelection = useDateSelection(date);
@@ -70,7 +73,7 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
         onScroll={scroll.handleScroll}
       >
         <View style={[styles.hero, { height: scroll.heroHeight }]}>
-          <Deferred>
+          <Deferred isEnabled={isPushed}>
             <Hero library={library} height={scroll.heroHeight} scrollOffset={scrollOffset} />
           </Deferred>
         </View>
@@ -81,11 +84,12 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
               <StatusCard
                 library={library}
                 dateSelection={dateSelection}
+                isStaged={isPushed}
                 onShowActivities={scroll.scrollToPrograms}
               />
             </View>
             {/* Deferred twice, so that the rest of the first screenful comes before it. */}
-            <Deferred>
+            <Deferred isEnabled={isPushed}>
               <Deferred>
                 <LowerSections
                   library={library}
@@ -98,7 +102,7 @@ function LibraryPage({ library, date, isPushed = false, onClose }: LibraryPagePr
           </View>
         </View>
       </Animated.ScrollView>
-      <Deferred>
+      <Deferred isEnabled={isPushed}>
         <ActionBar
           library={library}
           date={selectedDate ?? undefined}

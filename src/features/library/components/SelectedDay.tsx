@@ -30,7 +30,7 @@ export function SelectedDay({ library, date, onShowActivities }: SelectedDayProp
   const day = getDaySchedule(library, useDataset().publicHolidays, date);
   const nextOpening = useNextOpening(library, day.state === 'closed' ? date : null);
   const explanation = joinParts(explainDay(day), nextOpening);
-  const { programs, events = [] } = useActivities(library, date);
+  const { programs, events = [] } = useActivities(library, date, { shouldFetch: false });
   const activitySummary = joinParts(
     programs.length > 0 && t('dates.programCount', { count: programs.length }),
     events.length > 0 && t('dates.eventCount', { count: events.length }),

@@ -16,19 +16,22 @@ import { TodayStatus } from './TodayStatus';
 interface StatusCardProps {
   library: Library;
   dateSelection: DateSelection;
+  /** Mounts what follows today's status one commit later. */
+  isStaged: boolean;
   onShowActivities: () => void;
 }
 
 export function StatusCard({
   library,
   dateSelection,
+  isStaged,
   onShowActivities,
 }: StatusCardProps): ReactElement {
   const { selectedDate, selectDate } = dateSelection;
   return (
     <Card testID="status-card" style={styles.card}>
       <TodayStatus library={library} />
-      <Deferred>
+      <Deferred isEnabled={isStaged}>
         <View style={styles.strip}>
           <DateStrip library={library} selectedDate={selectedDate} onSelect={selectDate} />
         </View>

@@ -18,10 +18,14 @@ export interface Activities {
 }
 
 /** The library's programs and the events near it. */
-export function useActivities(library: Library, selectedDate: IsoDate | null): Activities {
+export function useActivities(
+  library: Library,
+  selectedDate: IsoDate | null,
+  queryOptions?: { shouldFetch: boolean },
+): Activities {
   const today = useToday();
   const dataset = useDataset();
-  const { data: allEvents, error: eventsError, refetch } = useNearbyEvents(library);
+  const { data: allEvents, error: eventsError, refetch } = useNearbyEvents(library, queryOptions);
 
   const programs = useMemo(() => {
     const libraryPrograms = dataset.programs.filter(({ libraryId }) => libraryId === library.id);
