@@ -13,7 +13,8 @@ export function BooksScreen(): ReactElement {
   const { t } = useTranslation('books');
   const screen = useBooksScreen();
   const { selection, libraryId } = screen;
-  const hasBooks = Boolean(screen.rankingQuery.data?.books.length);
+  const { isPending, data: ranking } = screen.rankingQuery;
+  const isListEmpty = !isPending && !ranking?.books.length;
 
   function renderDetail(): ReactNode {
     if (!selection) {
@@ -36,7 +37,7 @@ export function BooksScreen(): ReactElement {
       detail={renderDetail()}
       emptyDetail={{
         illustration: 'books',
-        title: hasBooks ? t('emptyDetail.title') : undefined,
+        title: isListEmpty ? undefined : t('emptyDetail.title'),
         message: t('emptyDetail.message'),
       }}
     >

@@ -7,12 +7,16 @@ import { Chip } from '@/components/Chip';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { AGE_GROUPS, type BookFilter, type BookRanking } from '@/domain/books';
+import { usePaneLayout } from '@/hooks/useLayout';
 import { useStorageWrite } from '@/hooks/useStorageWrite';
 import { setBookAgeGroup } from '@/stores/bookFilterStore';
 import { useToday } from '@/stores/clockStore';
 import { spacing } from '@/themes';
 
 import { useBookFormatters } from '../hooks/useBookFormatters';
+
+/** Below this pane width, "Popular books" and the longest region name do not fit on one line. */
+const FULL_TITLE_MIN_WIDTH = 370;
 
 interface RankingHeaderProps {
   filter: BookFilter;
@@ -27,12 +31,13 @@ export function RankingHeader({
 }: RankingHeaderProps): ReactElement {
   const { t } = useTranslation(['books', 'common']);
   const runWrite = useStorageWrite();
+  const hasFullTitle = usePaneLayout().listPaneWidth >= FULL_TITLE_MIN_WIDTH;
   const regionName = t(`common:regions.${filter.region}`);
 
   return (
     <>
       <ScreenTitle
-        title={t('title')}
+        title={t(hasFullTitle ? 'title' : 'common:tabs.books')}
         subtitle={useBookFormatters().formatSubtitle(ranking, useToday())}
         accessory={
           <Chip
