@@ -1,3 +1,4 @@
+import './limitIdleCallbacks';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
