@@ -15,7 +15,7 @@ import { useShareLinks } from '@/features/courses/hooks/useShareLinks';
 import { SharedCourseScreen } from '@/features/courses/SharedCourseScreen';
 import { LibraryDetailScreen } from '@/features/library/LibraryDetailScreen';
 import { MapScreen } from '@/features/map/MapScreen';
-import { SettingsPageScreen } from '@/features/settings/SettingsPage';
+import { SettingsPageScreen } from '@/features/settings/SettingsPageScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { useTheme } from '@/themes';
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { BackButton } from '@/components/BackButton';
 import { IconButton } from '@/components/IconButton';
-import type { RootParamList, RootScreenProps } from '@/navigation/routes';
+import type { RootParamList } from '@/navigation/routes';
 import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, MAX_CONTENT_WIDTH, spacing } from '@/themes';
 
 import { ContactForm } from './components/ContactForm';
@@ -50,13 +50,6 @@ export function SettingsPage({ page, isPushed = false, onClose }: SettingsPagePr
       </ScrollView>
     </KeyboardAvoidingView>
   );
-}
-
-export function SettingsPageScreen({
-  route,
-  navigation,
-}: RootScreenProps<'SettingsPage'>): ReactElement {
-  return <SettingsPage {...route.params} isPushed onClose={navigation.goBack} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
