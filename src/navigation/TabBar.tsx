@@ -6,7 +6,7 @@ import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FloatingBar } from '@/components/FloatingBar';
@@ -25,6 +25,9 @@ const TABS = {
   Assistant: { icon: BubbleChatIcon, labelKey: 'tabs.assistant' },
   Settings: { icon: Settings01Icon, labelKey: 'tabs.settings' },
 } as const satisfies Record<keyof TabParamList, unknown>;
+
+/** React Native gives the tab role no VoiceOver trait, so a tab would be read as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Floats over the list pane, and hides while the keyboard is open. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(labelKey)}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

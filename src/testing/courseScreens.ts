@@ -11,7 +11,7 @@ type RenderOptions = Parameters<typeof renderApp>[0];
 export async function renderCourseList(courses: Course[], options: RenderOptions = {}) {
   useDraftStore.setState({ drafts: [] });
   const result = await renderApp({ ...options, storedStates: { courses: { courses } } });
-  fireEvent.press(screen.getByRole('tab', { name: 'Courses' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Courses' }));
   await flushTimers();
   return result;
 }

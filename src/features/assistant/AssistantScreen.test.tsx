@@ -46,7 +46,7 @@ async function openAssistant(
     api: { 'POST /assistant': reply },
     ...options,
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Assistant' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Assistant' }));
   await flushTimers();
   const getRequests = () => requests.filter(({ url }) => url === '/assistant');
   return {

@@ -24,7 +24,7 @@ async function openBooks(ranking: BookRanking = createSampleRanking(), options?:
     api: { 'GET /books': { body: ranking } },
     ...options,
   });
-  await pressControl('tab', 'Books');
+  await pressControl('button', 'Books');
   const getLastQuery = () => result.requests.findLast(({ url }) => url === '/books')?.params;
   return { ...result, getLastQuery };
 }

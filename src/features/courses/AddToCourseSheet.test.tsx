@@ -11,7 +11,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-id' }));
 async function openSheet(courses: Course[], libraryName = 'Second Library') {
   const library = createLibrary({ id: 'second', nameI18n: { ko: '둘째', en: libraryName } });
   await renderCourseList(courses, { dataset: { libraries: [library] } });
-  fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Map' }));
   fireEvent.press(await screen.findByTestId('library-row'));
   await pressButton('Add to course');
 }

@@ -23,7 +23,7 @@ test('the empty state leads to the map', async () => {
 
   await pressButton('Find a library');
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Map' })).toBeSelected();
 });
 
 test('the screen reader’s Delete action can be undone', async () => {

@@ -15,7 +15,7 @@ beforeEach(() => jest.mocked(Clipboard.setStringAsync).mockResolvedValue(true));
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   const result = await renderApp(options);
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
   await screen.findByText('Display');
   return result;
 }
@@ -33,7 +33,7 @@ test('choosing a language applies it at once', async () => {
   await openSettings();
   await pressButton(/Language/);
   fireEvent.press(await screen.findByRole('radio', { name: '한국어' }));
-  expect(screen.getByRole('tab', { name: '설정' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '설정' })).toBeOnTheScreen();
 });
 
 test('choosing a theme applies it to the system interface', async () => {
