@@ -4,7 +4,7 @@ import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
 import Ticket01Icon from '@hugeicons/core-free-icons/Ticket01Icon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,7 +14,7 @@ import { isWebUrl } from '@/domain/webUrl';
 import { useOpenWebUrl } from '@/hooks/useOpenWebUrl';
 import { joinParts } from '@/i18n/formatters';
 import { useToday } from '@/stores/clockStore';
-import { spacing } from '@/themes';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/themes';
 
 import type { Directions } from '../hooks/useDirections';
 import { useLibraryText } from '../hooks/useLibraryText';
@@ -37,6 +37,8 @@ export function EventSheet({
   const { t, formatDateRange, formatDistance } = useLibraryText();
   const today = useToday();
   const openWebUrl = useOpenWebUrl();
+  // With large text, a date does not fit beside the poster.
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
   const { venue, lat, lng, url } = event;
 
   return (
@@ -47,7 +49,7 @@ export function EventSheet({
           t('events.distance', { distance: formatDistance(event.distanceMeters) }),
         )}
       </AppText>
-      <View style={styles.body}>
+      <View style={[styles.body, !isStacked && styles.row]}>
         <EventPoster event={event} scale={1.5} />
         <FactList
           facts={[
@@ -96,7 +98,8 @@ export function EventSheet({
 
 const styles = StyleSheet.create({
   kind: { marginTop: -spacing.md },
-  body: { flexDirection: 'row', gap: spacing.lg, marginVertical: spacing.xs },
+  body: { gap: spacing.lg, marginVertical: spacing.xs },
+  row: { flexDirection: 'row' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });
