@@ -74,8 +74,10 @@ def clock():
 
 
 @pytest.fixture
-def create_client(database_url, session_factory, clock):
+def create_client(database_url, session_factory, clock, monkeypatch):
     """Start the API. Keyword arguments override settings."""
+    # A job that fell due would wait for a lock of the test's transaction, and block the shutdown.
+    monkeypatch.setattr("chaekgil.jobs.run_job", lambda *_: None)
     with ExitStack() as stack:
 
         def create(**overrides):
